@@ -1,5 +1,4 @@
-import uuid
-from datetime import datetime, timedelta
+from datetime import date, datetime, time, timedelta
 from typing import Self
 from zoneinfo import ZoneInfo
 
@@ -8,6 +7,8 @@ from django.contrib.postgres.fields import ArrayField, DateTimeRangeField, Range
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 from django.db.models import F, Func, Q
+
+from chorong.common.models import UuidModel
 
 CLINIC_TIME_ZONE = ZoneInfo("Asia/Seoul")
 MIN_BOOKING_LEAD_TIME = timedelta(hours=3)
@@ -50,8 +51,7 @@ def get_default_specialties() -> list[str]:
     return [Specialty.GENERAL.value]
 
 
-class Clinic(models.Model):
-    id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
+class Clinic(UuidModel):
     name = models.CharField(max_length=100)
     district = models.ForeignKey(District, on_delete=models.PROTECT, related_name="clinics")
     address = models.CharField(max_length=200)
@@ -90,9 +90,17 @@ class SlotQuerySet(models.QuerySet["Slot"]):
     def filter_bookable(self, now: datetime) -> Self:
         return self.filter(taken=False, starts_at__gte=now + MIN_BOOKING_LEAD_TIME)
 
+    def filter_dates(self, start_date: date, end_date: date) -> Self:
+        """Return the slots that start from `start_date` through `end_date` in CLINIC_TIME_ZONE."""
+        return self.filter(
+            starts_at__range=(
+                datetime.combine(start_date, time.min, CLINIC_TIME_ZONE),
+                datetime.combine(end_date, time.max, CLINIC_TIME_ZONE),
+            )
+        )
 
-class Slot(models.Model):
-    id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
+
+class Slot(UuidModel):
     clinic = models.ForeignKey(
         Clinic, on_delete=models.CASCADE, related_name="slots", db_index=False
     )

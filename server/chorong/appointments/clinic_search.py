@@ -1,0 +1,77 @@
+"""Which clinics a family is shown, and in which order.
+
+Distance is the only ranking criterion: Korea's Medical Service Act forbids paid referral.
+"""
+
+import math
+from uuid import UUID
+
+from django.db.models import F, Prefetch, QuerySet
+from django.db.models.expressions import Combinable
+from django.db.models.functions import ASin, Cos, Power, Radians, Sin, Sqrt
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+from rest_framework import status
+
+from chorong.accounts.models import Region, User
+from chorong.clinics.models import Clinic, District, Slot
+from chorong.common.errors import ApiError, ErrorCode
+from chorong.screenings.choices import Outcome
+from chorong.screenings.models import VisionTest
+
+EARTH_RADIUS_KM = 6371.0
+NEXT_SLOT_COUNT = 6
+
+
+def check_booking_region(guardian: User) -> None:
+    if guardian.region != Region.KR:
+        raise ApiError(
+            ErrorCode.REGION_NOT_SUPPORTED,
+            "Booking is available in Korea only",
+            status_code=status.HTTP_403_FORBIDDEN,
+        )
+
+
+def get_visible_clinics(user: User) -> QuerySet[Clinic]:
+    if user.clinic_id is not None:
+        return Clinic.objects.filter(id=user.clinic_id)
+    check_booking_region(user)
+    return Clinic.objects.filter(active=True)
+
+
+def search_clinics(
+    *, guardian: User, test_id: UUID | None = None, pediatric: bool | None = None
+) -> QuerySet[Clinic]:
+    """Return active clinics, nearest first, each with `distance_km` and `next_slots`.
+
+    When `pediatric` is None, a Refer result selects pediatric clinics and any other selects all.
+    """
+    clinics = get_visible_clinics(guardian).defer("imported_values")
+    if guardian.district is None:
+        raise ApiError(
+            ErrorCode.DISTRICT_REQUIRED,
+            "Set district on /me before listing clinics.",
+            status_code=status.HTTP_409_CONFLICT,
+        )
+    if test_id:
+        test = get_object_or_404(VisionTest, id=test_id, child__guardian=guardian)
+        if pediatric is None and test.outcome == Outcome.REFER:
+            pediatric = True
+
+    if pediatric is not None:
+        clinics = clinics.filter(pediatric=pediatric)
+    next_slots = Slot.objects.filter_bookable(timezone.now()).order_by("starts_at")
+    return (
+        clinics.annotate(distance_km=_build_central_angle(guardian.district) * EARTH_RADIUS_KM)
+        .order_by("distance_km", "id")
+        .select_related("district")
+        .prefetch_related(Prefetch("slots", next_slots[:NEXT_SLOT_COUNT], to_attr="next_slots"))
+    )
+
+
+def _build_central_angle(origin: District) -> Combinable:
+    """Build the haversine formula for the angle between `origin` and a clinic, in radians."""
+    latitude_term = Power(Sin(Radians(F("latitude") - origin.latitude) / 2), 2)
+    longitude_term = Power(Sin(Radians(F("longitude") - origin.longitude) / 2), 2)
+    cosine_product = Cos(Radians("latitude")) * math.cos(math.radians(origin.latitude))
+    return 2 * ASin(Sqrt(latitude_term + cosine_product * longitude_term))

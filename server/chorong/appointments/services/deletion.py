@@ -1,0 +1,22 @@
+from collections.abc import Iterable
+from uuid import UUID
+
+from django.db import transaction
+
+from chorong.appointments.models import OPEN_STATUSES, ClosureReason
+from chorong.appointments.services.transitions import close_appointment, lock_appointments
+from chorong.children.models import Child
+
+
+@transaction.atomic
+def cancel_open_appointments(*, child_ids: Iterable[UUID]) -> None:
+    """Cancel the children's open appointments, whatever their cancellation deadline.
+
+    The children stay locked until the caller's transaction ends, so that no booking can be made
+    between this call and their deletion.
+    """
+    children = list(
+        Child.objects.select_for_update(no_key=True).filter(id__in=child_ids).order_by("id")
+    )
+    for appointment in lock_appointments().filter(child__in=children, status__in=OPEN_STATUSES):
+        close_appointment(appointment, ClosureReason.DATA_DELETED)

@@ -1,0 +1,135 @@
+"""Status changes. Each one locks the appointment, checks its status and writes, atomically.
+
+Callers check that the appointment is visible to the acting user.
+"""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import QuerySet
+from django.utils import timezone
+from rest_framework import status
+from rest_framework.exceptions import NotFound
+
+from chorong.appointments.models import (
+    OPEN_STATUSES,
+    Appointment,
+    AppointmentStatus,
+    ClosureReason,
+)
+from chorong.appointments.notifications import notify_status_change
+from chorong.appointments.services.booking import compute_response_deadline
+from chorong.appointments.services.slots import release_slot, take_slot
+from chorong.children.reminders import cancel_appointment_reminder, schedule_appointment_reminder
+from chorong.clinics.models import Slot
+from chorong.common.errors import ApiError, ErrorCode
+
+CANCELLATION_REASONS = (
+    ClosureReason.GUARDIAN_CANCELLED,
+    ClosureReason.PROPOSAL_REJECTED,
+    ClosureReason.DATA_DELETED,
+)
+
+
+@transaction.atomic
+def confirm_request(*, appointment_id: UUID) -> None:
+    appointment = _lock_in_status(appointment_id, [AppointmentStatus.REQUESTED])
+    _set_confirmed(appointment, is_clinic_action=True)
+
+
+@transaction.atomic
+def propose_time(*, appointment_id: UUID, slot_id: UUID) -> None:
+    appointment = _lock_in_status(appointment_id, [AppointmentStatus.REQUESTED])
+    slot = take_slot(Slot.objects.filter(clinic_id=appointment.clinic_id), slot_id)
+    release_slot(clinic_id=appointment.clinic_id, slot_id=appointment.slot_id)
+    appointment.status = AppointmentStatus.PROPOSED
+    appointment.slot = slot
+    appointment.starts_at = appointment.proposed_starts_at = slot.starts_at
+    appointment.ends_at = slot.ends_at
+    appointment.response_deadline = compute_response_deadline(slot)
+    appointment.save()
+    notify_status_change(appointment, is_clinic_action=True)
+
+
+@transaction.atomic
+def decline_appointment(*, appointment_id: UUID, reason: str) -> None:
+    appointment = _lock_in_status(appointment_id, OPEN_STATUSES)
+    appointment.decline_reason = reason
+    close_appointment(appointment, ClosureReason.CLINIC_DECLINED)
+
+
+@transaction.atomic
+def accept_proposal(*, appointment_id: UUID) -> None:
+    appointment = _lock_in_status(appointment_id, [AppointmentStatus.PROPOSED])
+    _set_confirmed(appointment, is_clinic_action=False)
+
+
+@transaction.atomic
+def reject_proposal(*, appointment_id: UUID) -> None:
+    appointment = _lock_in_status(appointment_id, [AppointmentStatus.PROPOSED])
+    close_appointment(appointment, ClosureReason.PROPOSAL_REJECTED)
+
+
+@transaction.atomic
+def cancel_appointment(*, appointment_id: UUID) -> None:
+    appointment = _lock_in_status(appointment_id, OPEN_STATUSES)
+    if timezone.now() > appointment.cancellation_deadline:
+        raise ApiError(
+            ErrorCode.CANCELLATION_DEADLINE_PASSED,
+            f"Cancellation was possible until {appointment.cancellation_deadline.isoformat()}.",
+            status_code=status.HTTP_409_CONFLICT,
+        )
+    close_appointment(appointment, ClosureReason.GUARDIAN_CANCELLED)
+
+
+def close_appointment(appointment: Appointment, reason: ClosureReason) -> None:
+    """Decline or cancel an open appointment that the caller has locked, and free its slot."""
+    is_cancellation = reason in CANCELLATION_REASONS
+    appointment.status = (
+        AppointmentStatus.CANCELLED if is_cancellation else AppointmentStatus.DECLINED
+    )
+    appointment.closure_reason = reason
+    appointment.response_deadline = None
+    appointment.save()
+    release_slot(clinic_id=appointment.clinic_id, slot_id=appointment.slot_id)
+    cancel_appointment_reminder(appointment_id=appointment.id)
+    notify_status_change(appointment, is_clinic_action=reason == ClosureReason.CLINIC_DECLINED)
+
+
+def lock_appointments() -> QuerySet[Appointment]:
+    """Return a queryset that locks the appointments it reads, and not their joined children."""
+    return Appointment.objects.select_for_update(of=("self",), no_key=True).select_related("child")
+
+
+def _set_confirmed(appointment: Appointment, *, is_clinic_action: bool) -> None:
+    appointment.status = AppointmentStatus.CONFIRMED
+    appointment.response_deadline = None
+    appointment.save()
+    schedule_appointment_reminder(
+        child_id=appointment.child_id,
+        appointment_id=appointment.id,
+        starts_at=appointment.starts_at,
+    )
+    notify_status_change(appointment, is_clinic_action=is_clinic_action)
+
+
+def _lock_in_status(appointment_id: UUID, allowed_statuses: Collection[str]) -> Appointment:
+    appointment = lock_appointments().filter(id=appointment_id).first()
+    if appointment is None:
+        raise NotFound(f"No appointment with id {appointment_id}.")
+    if appointment.status not in allowed_statuses:
+        raise ApiError(
+            ErrorCode.INVALID_TRANSITION,
+            f"status is {appointment.status}; expected {' or '.join(allowed_statuses)}.",
+            status_code=status.HTTP_409_CONFLICT,
+        )
+    # The periodic jobs can be late; what they are about to close cannot change any more.
+    deadline = appointment.response_deadline or appointment.ends_at
+    if timezone.now() >= deadline:
+        raise ApiError(
+            ErrorCode.INVALID_TRANSITION,
+            f"The appointment could be changed until {deadline.isoformat()}.",
+            status_code=status.HTTP_409_CONFLICT,
+        )
+    return appointment

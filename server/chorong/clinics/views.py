@@ -1,0 +1,19 @@
+from drf_spectacular.utils import extend_schema, extend_schema_view
+from rest_framework.generics import ListAPIView
+
+from chorong.clinics.models import District
+from chorong.clinics.serializers import DistrictSerializer
+from chorong.common.pagination import MAX_PAGE_SIZE, Pagination
+
+
+class DistrictPagination(Pagination):
+    page_size = MAX_PAGE_SIZE
+
+
+@extend_schema_view(get=extend_schema(operation_id="list_districts"))
+class DistrictListView(ListAPIView[District]):
+    """Every district of Korea, in one page."""
+
+    queryset = District.objects.all()
+    serializer_class = DistrictSerializer
+    pagination_class = DistrictPagination
