@@ -1,0 +1,25 @@
+from typing import Any
+
+import psycopg
+from django.core.management.base import BaseCommand, CommandError
+from django.db import connection
+from psycopg import sql
+
+
+class Command(BaseCommand):
+    help = "Create the database of DATABASE_URL if it is missing."
+    requires_system_checks = ()
+
+    def handle(self, *args: Any, **options: Any) -> None:
+        parameters = connection.get_connection_params()
+        database_name = parameters["dbname"]
+        try:
+            with psycopg.connect(**{**parameters, "dbname": "postgres"}, autocommit=True) as server:
+                query = "SELECT 1 FROM pg_database WHERE datname = %s"
+                if server.execute(query, [database_name]).fetchone() is None:
+                    server.execute(
+                        sql.SQL("CREATE DATABASE {}").format(sql.Identifier(database_name))
+                    )
+        except psycopg.Error as error:
+            reason = str(error).splitlines()[0]
+            raise CommandError(f"PostgreSQL at DATABASE_URL is not usable: {reason}") from error

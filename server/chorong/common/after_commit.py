@@ -1,0 +1,32 @@
+"""Side effects that follow a commit. Their failure is logged and never fails the request."""
+
+import logging
+from collections.abc import Callable
+from typing import Any
+
+from asgiref.sync import async_to_sync
+from celery import Task
+from channels.layers import get_channel_layer
+from django.db import transaction
+
+logger = logging.getLogger(__name__)
+
+
+def _run_after_commit(callback: Callable[[], object]) -> None:
+    def run_callback() -> None:
+        try:
+            callback()
+        except Exception:
+            logger.exception("A side effect failed after its transaction was committed.")
+
+    transaction.on_commit(run_callback)
+
+
+def enqueue_after_commit(task: "Task[Any, Any]", *args: object, **kwargs: object) -> None:
+    _run_after_commit(lambda: task.delay(*args, **kwargs))
+
+
+def publish_after_commit(group: str, message: dict[str, Any]) -> None:
+    channel_layer = get_channel_layer()
+    assert channel_layer is not None
+    _run_after_commit(lambda: async_to_sync(channel_layer.group_send)(group, message))

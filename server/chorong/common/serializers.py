@@ -1,0 +1,23 @@
+import math
+from typing import Any
+
+from rest_framework import serializers
+
+
+class FiniteFloatField(serializers.FloatField):
+    """Refuses NaN, which passes min_value and max_value."""
+
+    def to_internal_value(self, data: Any) -> float:
+        value = super().to_internal_value(data)
+        if not math.isfinite(value):
+            self.fail("invalid")
+        return value
+
+
+def validate_input(
+    serializer_class: type[serializers.Serializer[Any]], data: object, **options: Any
+) -> dict[str, Any]:
+    """Return the validated values of `data`, or raise ValidationError."""
+    serializer = serializer_class(data=data, **options)
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)

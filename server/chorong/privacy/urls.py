@@ -1,0 +1,5 @@
+from django.urls import path
+
+from chorong.privacy.views import DeletionView
+
+urlpatterns = [path("me/deletion", DeletionView.as_view())]

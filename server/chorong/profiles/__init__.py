@@ -1,0 +1,1 @@
+"""The /me, /children and /reminders routes, which combine the data of several apps."""

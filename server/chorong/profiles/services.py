@@ -1,0 +1,28 @@
+from typing import Any
+
+from django.db import transaction
+from django.db.models import Prefetch, QuerySet
+
+from chorong.accounts.models import User
+from chorong.children.models import Child
+from chorong.children.reminders import reschedule_due_reminders
+from chorong.screenings.models import VisionTest
+
+
+def get_children_with_latest_test(guardian: User) -> QuerySet[Child]:
+    latest_tests = Prefetch(
+        "tests", VisionTest.objects.filter_completed()[:1], to_attr="latest_completed_tests"
+    )
+    return guardian.children.prefetch_related(latest_tests).order_by("created_at", "id")
+
+
+@transaction.atomic
+def update_user(*, user: User, fields: dict[str, Any]) -> None:
+    previous_time_zone = user.time_zone
+    for name, value in fields.items():
+        setattr(user, name, value)
+    user.save(update_fields=list(fields))
+
+    if user.time_zone != previous_time_zone:
+        for child in user.children.select_for_update(no_key=True).order_by("id"):
+            reschedule_due_reminders(child=child)

@@ -1,0 +1,5 @@
+from chorong.screenings.models import VisionTest
+
+
+def render_report(*, test: VisionTest, language: str) -> bytes:
+    raise NotImplementedError

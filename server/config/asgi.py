@@ -1,0 +1,24 @@
+import os
+
+from channels.routing import ProtocolTypeRouter
+from django.conf import settings
+from django.core.asgi import get_asgi_application
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
+
+django_application = get_asgi_application()
+
+# The consumers import models, which need the app registry that the line above loads.
+from chorong.events.routing import websocket_router  # noqa: E402
+
+application = ProtocolTypeRouter(
+    {
+        # Django buffers a whole request body before its own middleware runs.
+        "http": RequestBodyLimitMiddleware(
+            django_application,  # type: ignore[arg-type]
+            max_body_size=settings.MAX_REQUEST_BODY_BYTES,
+        ),
+        "websocket": websocket_router,
+    }
+)
