@@ -1,0 +1,103 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '../../styles/theme';
+import { radius, spacing } from '../../styles/tokens';
+import { AppText } from './AppText';
+import { layoutStyles } from './layoutStyles';
+
+export interface BottomSheetProps {
+  isVisible: boolean;
+  title: string;
+  onDismiss(): void;
+  /** Buttons, which stay in view while the content scrolls. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function BottomSheet({
+  isVisible,
+  title,
+  onDismiss,
+  footer,
+  children,
+}: BottomSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      visible={isVisible}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable
+          role="button"
+          aria-label={t('dismissSheet')}
+          onPress={onDismiss}
+          style={[layoutStyles.grow, { minHeight: insets.top + spacing.xl }]}
+        />
+        <View
+          style={[
+            layoutStyles.column,
+            styles.sheet,
+            { paddingBottom: insets.bottom + spacing.lg },
+          ]}
+        >
+          <View style={styles.handle} />
+          <ScrollView
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+          >
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            {children}
+          </ScrollView>
+          {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: spacing.md,
+    borderRadius: radius.full,
+    backgroundColor: colors.border,
+  },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+  },
+}));

@@ -1,0 +1,32 @@
+import {
+  type NavigationAction,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import { useState } from 'react';
+
+export interface DiscardGuard {
+  isConfirming: boolean;
+  confirmDiscard(): void;
+  cancelDiscard(): void;
+}
+
+/** Holds any navigation that removes the screen while `isDirty`, until the user confirms it. */
+export function useDiscardGuard(isDirty: boolean): DiscardGuard {
+  const navigation = useNavigation();
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(
+    null,
+  );
+  usePreventRemove(isDirty, ({ data }) => setPendingAction(data.action));
+
+  return {
+    isConfirming: pendingAction !== null,
+    confirmDiscard: () => {
+      setPendingAction(null);
+      if (pendingAction) {
+        navigation.dispatch(pendingAction);
+      }
+    },
+    cancelDiscard: () => setPendingAction(null),
+  };
+}

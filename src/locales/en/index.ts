@@ -1,0 +1,12 @@
+export { auth } from './auth';
+export { booking } from './booking';
+export { calibration } from './calibration';
+export { children } from './children';
+export { common } from './common';
+export { coordinator } from './coordinator';
+export { errors } from './errors';
+export { history } from './history';
+export { reminders } from './reminders';
+export { result } from './result';
+export { screening } from './screening';
+export { settings } from './settings';

@@ -1,0 +1,55 @@
+import type { children as english } from '../en/children';
+import type { Translation } from '../translation';
+
+export const children: Translation<typeof english> = {
+  addChild: '아이 추가',
+  home: {
+    findClinic: '안과 찾기',
+    appointments: '예약 내역',
+    yourChildren: '우리 아이',
+    emptyTitle: '아이를 추가하고 시작해 보세요',
+    emptyMessage: '밝은 방과 3미터 공간, 한쪽 눈을 가릴 것만 있으면 돼요.',
+  },
+  card: {
+    ageWithGlasses: '{{age}} · 안경 착용',
+    editChild: '{{name}} 정보 수정',
+    noTests: '아직 검사 기록이 없어요',
+    testedOn: '{{date}} 검사',
+    history: '기록',
+    historyOf: '{{name}} 검사 기록',
+    startTest: '검사 시작',
+    startTestFor: '{{name}} 검사 시작',
+    nextTest: '다음 검사',
+    dueToday: '오늘',
+    dueInDays_one: '내일',
+    dueInDays_other: '{{count}}일 후',
+    overdue: '검사할 때예요',
+    tooOld: '안과에서 받아요',
+  },
+  form: {
+    editTitle: '아이 정보 수정',
+    name: '이름',
+    namePlaceholder: '이름이나 애칭',
+    birthDate: '생년월일',
+    birthDatePlaceholder: '날짜 선택',
+    birthDateHint: '만 3~12세가 검사할 수 있고, 나이에 맞춰 판정해요.',
+    sex: '성별 (선택)',
+    female: '여자',
+    male: '남자',
+    wearsGlasses: '안경을 써요',
+    wearsGlassesHint: '안경이 있는 아이는 안경을 쓰고 검사해요.',
+    delete: '아이 삭제',
+    deleteTitle: '{{name}} 정보를 삭제할까요?',
+    deleteMessage:
+      '이 아이의 검사 기록과 사진이 모두 삭제되고, 진행 중인 예약은 취소돼요. 되돌릴 수 없어요.',
+    deleteConfirm: '삭제',
+  },
+  fieldErrors: {
+    nameRequired: '이름을 입력해 주세요.',
+    nameTooLong: '이름은 30자까지 쓸 수 있어요.',
+    nameInvalid: '이름에 저장할 수 없는 문자가 있어요.',
+    birthDateRequired: '생년월일을 선택해 주세요.',
+    birthDateInFuture: '생년월일은 오늘 이후일 수 없어요.',
+    birthDateInvalid: '생년월일을 확인해 주세요.',
+  },
+};

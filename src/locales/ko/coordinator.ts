@@ -1,0 +1,4 @@
+import type { coordinator as english } from '../en/coordinator';
+import type { Translation } from '../translation';
+
+export const coordinator: Translation<typeof english> = {};

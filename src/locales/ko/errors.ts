@@ -1,0 +1,24 @@
+import type { errors as english } from '../en/errors';
+import type { Translation } from '../translation';
+
+export const errors: Translation<typeof english> = {
+  network_error: '초롱에 연결하지 못했어요. 인터넷 연결을 확인해 주세요.',
+  timeout: '응답이 너무 늦어요. 인터넷 연결을 확인해 주세요.',
+  server_error: '일시적인 문제가 생겼어요. 다시 시도해 주세요.',
+  service_unavailable: '지금은 이용할 수 없어요. 잠시 후 다시 시도해 주세요.',
+  validation_error: '입력한 내용을 다시 확인해 주세요.',
+  not_authenticated: '다시 로그인해 주세요.',
+  permission_denied: '이 계정으로는 할 수 없어요.',
+  deletion_pending: '삭제가 진행 중인 계정이에요.',
+  not_found: '더 이상 볼 수 없는 내용이에요.',
+  rate_limited: '시도가 너무 많았어요. 몇 분 뒤에 다시 해 주세요.',
+  code_invalid: '인증번호가 맞지 않아요. 가장 최근 메일을 확인해 주세요.',
+  code_expired: '인증번호가 만료됐어요. 새로 받아 주세요.',
+  code_attempts_exceeded: '여러 번 틀렸어요. 인증번호를 새로 받아 주세요.',
+  account_not_found: '계정을 찾을 수 없어요',
+  account_disabled: '더 이상 초롱을 이용할 수 없는 계정이에요.',
+  mail_unavailable: '메일을 보내지 못했어요. 잠시 후 다시 시도해 주세요.',
+  age_not_eligible: '만 3세부터 12세까지 검사할 수 있어요.',
+  test_not_in_progress: '이미 끝난 검사예요. 새로 시작해 주세요.',
+  storage_unavailable: '지금은 사진을 불러올 수 없어요.',
+};

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AcuityTiles } from '../../components/common/AcuityTiles';
+import { AppText } from '../../components/common/AppText';
+import { Icon } from '../../components/common/Icon';
+import { layoutStyles } from '../../components/common/layoutStyles';
+import { OutcomeBadge } from '../../components/common/OutcomeBadge';
+import { Touchable } from '../../components/common/Touchable';
+import { formatShortDate } from '../../locales/formats';
+import type { VisionTest } from '../../services/api/types';
+import { useTheme } from '../../styles/theme';
+import { spacing } from '../../styles/tokens';
+
+export function LatestResult({
+  test,
+}: {
+  test: VisionTest;
+}): ReactElement | null {
+  const { t } = useTranslation('children');
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const { outcome, rightAcuity, leftAcuity } = test;
+  if (outcome === null || rightAcuity === null || leftAcuity === null) {
+    return null;
+  }
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Result', { testId: test.id })}
+      style={styles.result}
+    >
+      <View style={layoutStyles.row}>
+        <OutcomeBadge outcome={outcome} />
+        <AppText
+          variant="caption"
+          isSecondary
+          align="right"
+          style={layoutStyles.fill}
+        >
+          {t('card.testedOn', { date: formatShortDate(test.finishedAt) })}
+        </AppText>
+        <Icon name="chevron-right" size={20} color={colors.textSecondary} />
+      </View>
+      <AcuityTiles rightAcuity={rightAcuity} leftAcuity={leftAcuity} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ result: { gap: spacing.sm } });

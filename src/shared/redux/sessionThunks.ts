@@ -1,0 +1,44 @@
+import { authApi } from '../../services/api/authApi';
+import { baseApi } from '../../services/api/baseApi';
+import type { SessionTokens } from '../../services/device/tokenStorage';
+import { sessionEnded, sessionStarted } from './sessionSlice';
+import type { AppThunk } from './store';
+
+export function startSession(tokens: SessionTokens): AppThunk {
+  return async (dispatch, _getState, { tokenStorage }) => {
+    await tokenStorage.saveTokens(tokens);
+    dispatch(sessionStarted());
+  };
+}
+
+/** Removes the account's tokens and data from this phone. */
+export function endSession(): AppThunk {
+  return async (dispatch, _getState, { tokenStorage }) => {
+    dispatch(sessionEnded());
+    dispatch(baseApi.util.resetApiState());
+    await tokenStorage.clearTokens();
+  };
+}
+
+export function restoreSession(): AppThunk {
+  return async (dispatch, _getState, { tokenStorage, device }) => {
+    try {
+      const tokens = await tokenStorage.loadTokens();
+      dispatch(tokens ? sessionStarted() : sessionEnded());
+    } catch (error) {
+      // The keychain entry cannot be decrypted, as after a restore to another phone.
+      device.crashReporter.recordError(error);
+      dispatch(sessionEnded());
+    }
+  };
+}
+
+/** Ends the session on this phone even when the server cannot be told. */
+export function signOut(): AppThunk {
+  return async (dispatch, getState) => {
+    if (getState().connectivity.isOnline) {
+      await dispatch(authApi.endpoints.revokeSession.initiate());
+    }
+    await dispatch(endSession());
+  };
+}
