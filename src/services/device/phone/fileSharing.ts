@@ -1,0 +1,31 @@
+import { fromByteArray } from 'base64-js';
+import { FileSystem } from 'react-native-file-access';
+import Share from 'react-native-share';
+import { v4 as createUuid } from 'uuid';
+
+import type { FileSharingService } from '../fileSharing';
+import { TEMPORARY_DIRECTORY } from './temporaryFiles';
+
+/** Path separators, and the characters that a file URL or a receiving app rejects. */
+const RESERVED_CHARACTER_PATTERN = /[\s/\\:*?"<>|#%]/g;
+
+export const fileSharing: FileSharingService = {
+  async shareFile({ fileName, mimeType, content }) {
+    const directory = `${TEMPORARY_DIRECTORY}/${createUuid()}`;
+    const safeFileName = fileName.replace(RESERVED_CHARACTER_PATTERN, '_');
+    const path = `${directory}/${safeFileName}`;
+    await FileSystem.mkdir(directory);
+    await FileSystem.writeFile(
+      path,
+      fromByteArray(new Uint8Array(content)),
+      'base64',
+    );
+    // On Android this resolves before the receiving app has read the file, so
+    // the file stays until the next launch.
+    await Share.open({
+      url: `file://${path}`,
+      type: mimeType,
+      failOnCancel: false,
+    });
+  },
+};
