@@ -10,6 +10,7 @@ urlpatterns = [
     path("", include("chorong.screenings.urls")),
     path("", include("chorong.clinics.urls")),
     path("", include("chorong.appointments.urls")),
+    path("", include("chorong.console.urls")),
 ]
 
 handler400 = common_views.handle_bad_request

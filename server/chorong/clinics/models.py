@@ -22,7 +22,7 @@ class District(models.Model):
     """A Korean si, gun or gu, keyed by its Ministry of the Interior and Safety code."""
 
     code = models.CharField(primary_key=True, max_length=5)
-    province_ko = models.CharField(max_length=20)
+    province_ko = models.CharField("province", max_length=20)
     province_en = models.CharField(max_length=40)
     name_ko = models.CharField(max_length=20)
     name_en = models.CharField(max_length=40)

@@ -34,6 +34,9 @@ INSTALLED_APPS = [
     "chorong.appointments",
     "chorong.privacy",
     "chorong.profiles",
+    "chorong.console",
+    # Last, so that the console's templates override its own.
+    "django.contrib.admin",
 ]
 
 MIDDLEWARE = [

@@ -22,7 +22,7 @@ class Migration(migrations.Migration):
             name='District',
             fields=[
                 ('code', models.CharField(max_length=5, primary_key=True, serialize=False)),
-                ('province_ko', models.CharField(max_length=20)),
+                ('province_ko', models.CharField(max_length=20, verbose_name='province')),
                 ('province_en', models.CharField(max_length=40)),
                 ('name_ko', models.CharField(max_length=20)),
                 ('name_en', models.CharField(max_length=40)),
