@@ -4,7 +4,8 @@ from django.core.management.base import BaseCommand
 from django.db import transaction
 
 from chorong.accounts.models import User
-from dev.server.demo_clinics import create_demo_appointments, create_demo_clinics
+from dev.server.demo_appointments import create_demo_appointments
+from dev.server.demo_clinics import create_demo_clinics
 from dev.server.demo_family import DEMO_GUARDIAN_EMAIL, create_demo_family
 
 
