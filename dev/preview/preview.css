@@ -30,6 +30,7 @@ body {
   font-family: Pretendard-Regular, sans-serif;
   /* Korean wraps between words, as with lineBreakStrategyIOS="hangul-word". */
   word-break: keep-all;
+  overflow-wrap: anywhere;
 }
 
 #root {

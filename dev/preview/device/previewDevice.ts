@@ -68,7 +68,9 @@ export const previewDevice: DeviceServices = {
     openSettings: async () => updatePreviewState({ hasOpenedSettings: true }),
     dialPhoneNumber: async phoneNumber =>
       updatePreviewState({ lastDialedNumber: phoneNumber }),
-    async hideSplashScreen() {},
+    async hideSplashScreen() {
+      document.body.dataset.ready = 'true';
+    },
   },
   tokenStorage: {
     loadTokens: async () =>
