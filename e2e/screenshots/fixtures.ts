@@ -47,6 +47,8 @@ async function captureScrollEnd(page: Page, filePath: string): Promise<void> {
 async function findSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
+    // This rule is about a browser's scroll containers. A phone's ScrollView is natively accessible.
+    .disableRules('scrollable-region-focusable')
     .setLegacyMode()
     .analyze();
   return violations
