@@ -6,20 +6,27 @@ from collections.abc import Iterable
 
 from chorong.clinics.models import District
 
-# Short and former names that are not a prefix of the province's current name.
+# Short and former names of each province.
 PROVINCE_ALIASES = {
-    "서울시": "서울특별시",
-    "세종시": "세종특별자치시",
-    "강원도": "강원특별자치도",
-    "전라북도": "전북특별자치도",
-    "제주도": "제주특별자치도",
-    "광주": "전남광주통합특별시",
-    "광주광역시": "전남광주통합특별시",
-    "전라남도": "전남광주통합특별시",
-    "충북": "충청북도",
-    "충남": "충청남도",
-    "경북": "경상북도",
-    "경남": "경상남도",
+    "서울특별시": ["서울", "서울시"],
+    "전남광주통합특별시": ["광주", "광주광역시", "전남", "전라남도"],
+    "부산광역시": ["부산"],
+    "대구광역시": ["대구"],
+    "인천광역시": ["인천"],
+    "대전광역시": ["대전"],
+    "울산광역시": ["울산"],
+    "세종특별자치시": ["세종", "세종시"],
+    "경기도": ["경기"],
+    "충청북도": ["충북"],
+    "충청남도": ["충남"],
+    "경상북도": ["경북"],
+    "경상남도": ["경남"],
+    "제주특별자치도": ["제주", "제주도"],
+    "강원특별자치도": ["강원", "강원도"],
+    "전북특별자치도": ["전북", "전라북도"],
+}
+PROVINCES_BY_ALIAS = {
+    alias: province for province, aliases in PROVINCE_ALIASES.items() for alias in aliases
 }
 
 # Former districts, with the codes of their successors.
@@ -34,13 +41,10 @@ SUCCESSOR_CODES = {
 
 class DistrictIndex:
     def __init__(self, districts: Iterable[District]) -> None:
-        self._province_names = dict(PROVINCE_ALIASES)
         self._districts_by_name: dict[tuple[str, ...], list[District]] = defaultdict(list)
         for district in districts:
-            province = district.province_ko
-            self._province_names |= {province: province, province[:2]: province}
             # "성남시 분당구" is indexed under its province, under "성남시" and under its full name.
-            words = (province, *district.name_ko.split())
+            words = (district.province_ko, *district.name_ko.split())
             for word_count in range(1, len(words) + 1):
                 self._districts_by_name[words[:word_count]].append(district)
             for former_name, codes in SUCCESSOR_CODES.items():
@@ -53,7 +57,7 @@ class DistrictIndex:
         There are several when it names a district that was split since, or a city but no ward.
         """
         first_word, *other_words = address.split() or [""]
-        province = self._province_names.get(first_word, "")
+        province = PROVINCES_BY_ALIAS.get(first_word, first_word)
         for word_count in (2, 1):
             words = (province, *other_words[:word_count])
             if len(words) > 1 and words in self._districts_by_name:
