@@ -12,8 +12,10 @@ import { createTokenCache } from '../../services/api/tokenCache';
 import type { DeviceServices } from '../../services/device/deviceServices';
 import type { KeyValueStorage } from '../../services/device/keyValueStorage';
 import { cacheSlice } from './cacheSlice';
+import { calibrationSlice } from './calibrationSlice';
 import { connectivitySlice } from './connectivitySlice';
 import type { StoreDependencies } from './dependencies';
+import { guidanceSlice } from './guidanceSlice';
 import { sessionSlice } from './sessionSlice';
 import { endSession } from './sessionThunks';
 
@@ -24,7 +26,15 @@ function createRootReducer(storage: KeyValueStorage) {
       { key: 'cache', version: 1, storage, timeout: 0 },
       cacheSlice.reducer,
     ),
+    calibration: persistReducer(
+      { key: 'calibration', version: 1, storage, timeout: 0 },
+      calibrationSlice.reducer,
+    ),
     connectivity: connectivitySlice.reducer,
+    guidance: persistReducer(
+      { key: 'guidance', version: 1, storage, timeout: 0 },
+      guidanceSlice.reducer,
+    ),
     session: sessionSlice.reducer,
   });
 }
