@@ -101,4 +101,5 @@ def _select_columns(
 def _clean_text(cell: object) -> str:
     if isinstance(cell, float) and cell.is_integer():
         cell = int(cell)
-    return " ".join(unicodedata.normalize("NFKC", str(cell)).split())
+    # Fixed-width exports pad with NUL characters.
+    return " ".join(unicodedata.normalize("NFKC", str(cell)).replace("\0", " ").split())

@@ -110,6 +110,12 @@ def test_workbook_with_a_cover_sheet_and_an_offset_table_is_read(tmp_path):
     assert "hospitals.xlsx, row 7, column 좌표(Y)" in output
 
 
+def test_padding_is_removed(write_csv):
+    run_import(write_csv(edit_first_row({"요양기관명": " 예시안과\u3000\0"})))
+
+    assert get_first_clinic().name == "예시안과"
+
+
 def test_decimal_comma_is_read(write_csv):
     run_import(write_csv(edit_first_row({"좌표(X)": "126,9512"})))
 
