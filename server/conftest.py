@@ -5,6 +5,8 @@ from rest_framework.test import APIClient
 
 from chorong.accounts.sessions import create_session
 from chorong.accounts.tests.factories import GuardianFactory
+from chorong.children.tests.factories import ChildFactory
+from chorong.screenings.tests.factories import VisionTestFactory
 
 hypothesis_settings.register_profile("seeded", derandomize=True, database=None, deadline=None)
 hypothesis_settings.load_profile("seeded")
@@ -13,6 +15,7 @@ hypothesis_settings.load_profile("seeded")
 @pytest.fixture(autouse=True)
 def isolate_state(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path / "media"
+    settings.FRAME_ANALYZER_CLASS = "chorong.screenings.tests.fakes.FaceFindingAnalyzer"
     cache.clear()
 
 
@@ -42,3 +45,13 @@ def guardian(db):
 @pytest.fixture
 def guardian_client(create_client, guardian):
     return create_client(guardian)
+
+
+@pytest.fixture
+def child(guardian):
+    return ChildFactory(guardian=guardian)
+
+
+@pytest.fixture
+def started_test(child):
+    return VisionTestFactory(child=child)

@@ -54,8 +54,11 @@ class UserSerializer(serializers.ModelSerializer[User]):
 
 class UserUpdateSerializer(serializers.Serializer[Any]):
     region = serializers.ChoiceField(Region.choices)
-    district = serializers.SlugRelatedField(
-        slug_field="code", queryset=District.objects.all(), allow_null=True
+    district = serializers.PrimaryKeyRelatedField(
+        queryset=District.objects.all(),
+        pk_field=serializers.RegexField(r"^[0-9]{5}$"),
+        allow_null=True,
+        help_text="A district code.",
     )
     language = serializers.ChoiceField(Language.choices)
     time_zone = serializers.CharField(validators=[validate_time_zone])
