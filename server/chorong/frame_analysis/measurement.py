@@ -1,0 +1,63 @@
+"""Verifies one face candidate and measures its pupils and eyes."""
+
+from dataclasses import replace
+
+import numpy as np
+from numpy.typing import NDArray
+
+from chorong.frame_analysis.crops import Alignment, Points
+from chorong.frame_analysis.decisions import FaceMeasurement
+from chorong.frame_analysis.detection import Detection, resize_image
+from chorong.frame_analysis.networks import EyeNetwork, FaceNetwork
+
+IPD_PER_BOX_SIZE = 0.42
+# The networks were trained on faces no larger than this.
+MAX_WORKING_IPD_PX = 36
+REGION_RADIUS_PER_BOX_SIZE = 1.5
+ALIGNMENT_PASS_COUNT = 2
+MIN_CANDIDATE_PROBABILITY = 0.05
+# (scale, is_mirrored) of the views whose estimates are averaged.
+FINAL_VIEWS = ((0.97, False), (0.97, True), (1.03, False), (1.03, True))
+
+
+class FaceMeasurer:
+    def __init__(self) -> None:
+        self._face_network = FaceNetwork()
+        self._eye_network = EyeNetwork()
+
+    def measure_face(
+        self, image: NDArray[np.uint8], detection: Detection
+    ) -> FaceMeasurement | None:
+        """Return the measurement in image's pixels, or None if the candidate is clearly no face."""
+        radius = REGION_RADIUS_PER_BOX_SIZE * detection.size
+        left, top = np.maximum(detection.center - radius, 0).astype(int)
+        right, bottom = np.maximum(detection.center + radius, 0).astype(int)
+        ipd_px = IPD_PER_BOX_SIZE * detection.size
+        scale = min(1, MAX_WORKING_IPD_PX / ipd_px)
+        region = resize_image(image[top:bottom, left:right], scale)
+
+        def convert_to_image(points: Points) -> Points:
+            return (points + 0.5) / scale - 0.5 + np.array([left, top])
+
+        eye_line = Alignment.from_pupils((detection.eyes - (left, top) + 0.5) * scale - 0.5)
+        alignment = replace(eye_line, x_axis=eye_line.x_axis * ipd_px * scale / eye_line.ipd_px)
+        for _ in range(ALIGNMENT_PASS_COUNT):
+            face = self._face_network.estimate_face(region, [alignment])
+            if face.face_probability < MIN_CANDIDATE_PROBABILITY:
+                return None
+            alignment = Alignment.from_pupils(face.pupils)
+        views = [
+            Alignment(alignment.origin, alignment.x_axis * view_scale, is_mirrored)
+            for view_scale, is_mirrored in FINAL_VIEWS
+        ]
+        face = self._face_network.estimate_face(region, views)
+        eyes = self._eye_network.estimate_eyes(region, face.pupils)
+        return FaceMeasurement(
+            replace(
+                face,
+                pupils=convert_to_image(face.pupils),
+                frontal_ipd_px=face.frontal_ipd_px / scale,
+            ),
+            replace(eyes, pupils=convert_to_image(eyes.pupils)),
+            detection.score,
+        )

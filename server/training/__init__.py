@@ -1,0 +1,1 @@
+"""Frame synthesis, training and evaluation of the frame analyzer. See docs/analyzer.md."""

@@ -1,0 +1,84 @@
+"""Trains the face or the eye network on sample shards and exports it as ONNX."""
+
+import argparse
+from collections import Counter
+from pathlib import Path
+
+import cv2
+import numpy as np
+import onnx
+import torch
+
+from training.architectures import CropNetwork, create_eye_network, create_face_network
+from training.batches import SampleSet, draw_eye_batch, draw_face_batch
+from training.losses import compute_eye_losses, compute_face_losses
+from training.muon import Muon
+
+TASKS = {
+    "face": (create_face_network, draw_face_batch, compute_face_losses),
+    "eye": (create_eye_network, draw_eye_batch, compute_eye_losses),
+}
+WARMUP_STEP_COUNT = 50
+LOG_INTERVAL = 250
+
+
+def train_network(task: str, samples: SampleSet, step_count: int, seed: int) -> CropNetwork:
+    create_network, draw_batch, compute_losses = TASKS[task]
+    torch.manual_seed(seed)
+    rng = np.random.default_rng(seed)
+    network = create_network().to(memory_format=torch.channels_last)
+    matrices = [weight for weight in network.body.parameters() if weight.ndim > 1]
+    vectors = [weight for weight in network.body.parameters() if weight.ndim == 1]
+    optimizers = [
+        Muon(matrices, lr=0.02, weight_decay=0.03),
+        torch.optim.Adam([*vectors, *network.head.parameters()], lr=0.003),
+    ]
+    schedulers = [
+        torch.optim.lr_scheduler.LambdaLR(
+            optimizer, lambda step: min((step + 1) / WARMUP_STEP_COUNT, 1 - step / step_count)
+        )
+        for optimizer in optimizers
+    ]
+    loss_totals: Counter[str] = Counter()
+    for step in range(1, step_count + 1):
+        batch = draw_batch(rng, samples)
+        losses = compute_losses(network(batch["crop"]), batch)
+        network.zero_grad()
+        sum(losses.values()).backward()
+        for optimizer, scheduler in zip(optimizers, schedulers, strict=True):
+            optimizer.step()
+            scheduler.step()
+        loss_totals.update({name: loss.item() for name, loss in losses.items()})
+        if step % LOG_INTERVAL == 0:
+            means = {name: round(total / LOG_INTERVAL, 4) for name, total in loss_totals.items()}
+            print(f"Step {step}: {means}", flush=True)
+            loss_totals.clear()
+    return network.to(memory_format=torch.contiguous_format).eval()
+
+
+def export_network(network: CropNetwork, output_path: Path) -> None:
+    example = torch.zeros(1, 3, network.crop_size, network.crop_size)
+    model = torch.onnx.export(network, (example,), verbose=False).model_proto
+    # The exporter's metadata holds stack traces with local paths.
+    for entry in [model.graph, *model.graph.node, *model.graph.value_info]:
+        entry.ClearField("metadata_props")
+    onnx.save(model, output_path)
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("task", choices=TASKS)
+    parser.add_argument("samples_directory", type=Path)
+    parser.add_argument("output_directory", type=Path)
+    parser.add_argument("--step-count", type=int, required=True)
+    parser.add_argument("--seed", type=int, default=0)
+    arguments = parser.parse_args()
+
+    cv2.setNumThreads(1)
+    samples = SampleSet(arguments.samples_directory)
+    network = train_network(arguments.task, samples, arguments.step_count, arguments.seed)
+    export_network(network, arguments.output_directory / f"{arguments.task}_network.onnx")
+
+
+if __name__ == "__main__":
+    main()
