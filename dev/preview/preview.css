@@ -30,11 +30,15 @@ body {
   font-family: Pretendard-Regular, sans-serif;
   /* Korean wraps between words, as with lineBreakStrategyIOS="hangul-word". */
   word-break: keep-all;
-  overflow-wrap: anywhere;
 }
 
 #root {
   display: flex;
+}
+
+/* Yoga lets text shrink below its longest word. */
+[dir='auto'] {
+  min-width: 0;
 }
 
 /* A phone shows no scroll bar gutter and no focus ring around a text field. */

@@ -34,7 +34,7 @@ export default defineConfig({
   // Without Vite's default `jsnext:main`, moment and its locales resolve to one instance.
   resolve: { mainFields: ['browser', 'module'] },
   clearScreen: false,
-  server: { port: 5173, strictPort: true },
+  server: { host: '127.0.0.1', port: 5173, strictPort: true },
   build: {
     outDir: '../../.dev/preview',
     emptyOutDir: true,

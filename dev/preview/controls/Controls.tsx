@@ -151,8 +151,8 @@ export function Controls() {
   return (
     <div className="controls">
       <RoomControls />
-      <DeviceControls />
       <DeviceOutput />
+      <DeviceControls />
       <ScheduledNotifications />
     </div>
   );

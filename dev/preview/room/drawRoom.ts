@@ -71,7 +71,7 @@ function getFigures(state: RoomState): Figure[] {
   if (state.secondPerson === 'besidePhone') {
     figures.push({
       distanceM: 0.9,
-      offsetM: { x: 0.25, y: -0.3 },
+      offsetM: { x: 0.28, y: -0.3 },
       ipdMm: 63,
       coveredEye: 'none',
     });
