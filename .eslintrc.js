@@ -3,7 +3,7 @@ const DEVELOPMENT_CODE = {
   message: 'Release code must not import from dev/, test/ or e2e/.',
 };
 const PHONE_IMPLEMENTATIONS = {
-  group: ['**/phone', '**/phone/**'],
+  group: ['**/device/phone/**', './phone/**'],
   message: 'Only index.js imports phone implementations. Call useDevice().',
 };
 const SCREENS = {
