@@ -63,6 +63,14 @@ export function computeDistanceM(
   return roundToCentimetre(distanceMm / 1000);
 }
 
+/** Returns the focal length at which the formula puts `ipdPx` at 3 m. */
+export function getImpliedFocalLengthPx(
+  ipdPx: number,
+  ageYears: number,
+): number {
+  return (TEST_DISTANCE_M * 1000 * ipdPx) / getAssumedIpdMm(ageYears);
+}
+
 /** Returns the reported focal length, or else the one that the calibration implies. */
 export function getFocalLengthPx(
   frame: FrameOptics,
@@ -72,8 +80,7 @@ export function getFocalLengthPx(
     frame.focalLengthPx === null &&
     isCalibrationForFrame(calibration, frame)
   ) {
-    const distanceMm = TEST_DISTANCE_M * 1000;
-    return (distanceMm * calibration.ipdPx) / getAssumedIpdMm(ageYears);
+    return getImpliedFocalLengthPx(calibration.ipdPx, ageYears);
   }
   return frame.focalLengthPx;
 }

@@ -4,6 +4,8 @@ import {
   validateCalibration,
 } from './distanceCalibration';
 
+const frame = { width: 1080, height: 1920, focalLengthPx: 1500 };
+
 test('a steady sample extends the series', () => {
   expect(addCalibrationSample([26, 26.4], 25.8)).toEqual([26, 26.4, 25.8]);
 });
@@ -18,11 +20,17 @@ test.each([
   [1.32, 'plausible'],
   [1.34, 'tooClose'],
 ])('a measurement of %s times the formula is %s', (ratio, expectedVerdict) => {
-  expect(validateCalibration(26 * ratio, 1500, 6)).toBe(expectedVerdict);
+  expect(validateCalibration(26 * ratio, frame, 6)).toBe(expectedVerdict);
 });
 
-test('any measurement is accepted without a focal length', () => {
-  expect(validateCalibration(60, null, 6)).toBe('plausible');
+test.each([
+  [8, 'tooFar'],
+  [40, 'plausible'],
+  [120, 'tooClose'],
+])('without a focal length, %s px is %s', (ipdPx, expectedVerdict) => {
+  expect(validateCalibration(ipdPx, { ...frame, focalLengthPx: null }, 6)).toBe(
+    expectedVerdict,
+  );
 });
 
 test.each([

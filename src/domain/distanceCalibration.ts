@@ -1,7 +1,10 @@
 import moment from 'moment';
 
-import { type DistanceCalibration, getAssumedIpdMm } from './distance';
-import { TEST_DISTANCE_M } from './optotype';
+import {
+  type DistanceCalibration,
+  type FrameOptics,
+  getImpliedFocalLengthPx,
+} from './distance';
 import { computeMedian } from './statistics';
 
 export const CALIBRATION_SAMPLE_COUNT = 5;
@@ -11,6 +14,9 @@ const VALIDITY_MONTHS = 12;
 const MAX_SAMPLE_DEVIATION_RATIO = 0.06;
 const MIN_FORMULA_RATIO = 0.75;
 const MAX_FORMULA_RATIO = 1.33;
+/** Focal length over the frame's long side, for fields of view of 103° to 45°. */
+const MIN_FOCAL_LENGTH_RATIO = 0.4;
+const MAX_FOCAL_LENGTH_RATIO = 1.2;
 
 export type CalibrationVerdict = 'plausible' | 'tooClose' | 'tooFar';
 
@@ -27,22 +33,25 @@ export function addCalibrationSample(
   return isSteady ? series : [ipdPx];
 }
 
-/** Compares `ipdPx` with the age-based formula, where the focal length is known. */
+/**
+ * Compares `ipdPx` with the age-based formula. Without a focal length it can only
+ * refuse what no front camera would see at 3 m, such as the guardian's own face.
+ */
 export function validateCalibration(
   ipdPx: number,
-  focalLengthPx: number | null,
+  { width, height, focalLengthPx }: FrameOptics,
   ageYears: number,
 ): CalibrationVerdict {
-  if (focalLengthPx === null) {
-    return 'plausible';
-  }
-  const expectedIpdPx =
-    (focalLengthPx * getAssumedIpdMm(ageYears)) / (TEST_DISTANCE_M * 1000);
-  const ratio = ipdPx / expectedIpdPx;
-  if (ratio > MAX_FORMULA_RATIO) {
+  const longSidePx = Math.max(width, height);
+  const minFocalLengthPx = focalLengthPx ?? MIN_FOCAL_LENGTH_RATIO * longSidePx;
+  const maxFocalLengthPx = focalLengthPx ?? MAX_FOCAL_LENGTH_RATIO * longSidePx;
+  const impliedFocalLengthPx = getImpliedFocalLengthPx(ipdPx, ageYears);
+  if (impliedFocalLengthPx > MAX_FORMULA_RATIO * maxFocalLengthPx) {
     return 'tooClose';
   }
-  return ratio < MIN_FORMULA_RATIO ? 'tooFar' : 'plausible';
+  return impliedFocalLengthPx < MIN_FORMULA_RATIO * minFocalLengthPx
+    ? 'tooFar'
+    : 'plausible';
 }
 
 /** A child's interpupillary distance grows, so a calibration expires. */

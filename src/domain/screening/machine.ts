@@ -24,8 +24,7 @@ import {
 } from './state';
 
 export const MAX_PAUSE_DURATION_MS = 120_000;
-
-const MAX_CONSECUTIVE_FAILURE_COUNT = 3;
+export const MAX_CONSECUTIVE_FAILURE_COUNT = 3;
 
 /** Returns the state after `event`, or `state` itself when nothing changes. */
 export function reduceScreening(

@@ -28,8 +28,7 @@ export const screening = {
     withGlasses: 'Testing with glasses',
     withoutGlasses: 'Testing without glasses',
     glassesAdvice: 'Children who have glasses should wear them.',
-    change: 'Change',
-    changeGlasses: 'Change whether glasses are worn',
+    option: { withGlasses: 'Glasses on', withoutGlasses: 'No glasses' },
     cover: 'An eye cover is ready',
     coverAdvice: 'A patch, a big spoon or a flat palm',
     incomplete: 'Tick all three checks to continue',
@@ -57,7 +56,7 @@ export const screening = {
     screenRequired: 'Measure the screen first',
     screenRequiredMessage:
       'This phone doesn’t report its screen size, and the symbols must be exact. It takes a minute with a bank card or a ruler.',
-    distanceRequired: 'One measurement is needed first',
+    distanceRequired: 'Measure 3 m first',
     distanceRequiredMessage:
       'This camera can’t work out distance by itself. Measure 3 m once with a tape, and we’ll remember it for a year.',
   },
@@ -85,6 +84,10 @@ export const screening = {
     displayError: {
       title: 'We couldn’t read the screen size',
       message: 'Close Chorong and open it again.',
+    },
+    missingChild: {
+      title: 'This child is no longer here',
+      message: 'The profile may have been deleted on another phone.',
     },
     permission: {
       title: 'The test needs the camera',

@@ -30,8 +30,7 @@ export const screening: Translation<typeof english> = {
     withGlasses: '안경 쓰고 검사해요',
     withoutGlasses: '안경 없이 검사해요',
     glassesAdvice: '안경이 있는 아이는 쓰고 검사하는 게 좋아요.',
-    change: '변경',
-    changeGlasses: '안경 착용 여부 변경',
+    option: { withGlasses: '안경 착용', withoutGlasses: '안경 없이' },
     cover: '눈가리개를 준비했어요',
     coverAdvice: '안대, 큰 숟가락, 손바닥 모두 좋아요',
     incomplete: '세 가지를 모두 확인하면 시작할 수 있어요',
@@ -59,7 +58,7 @@ export const screening: Translation<typeof english> = {
     screenRequired: '먼저 화면 크기 맞추기',
     screenRequiredMessage:
       '이 휴대폰은 화면 크기를 알려 주지 않는데, 시표 크기는 정확해야 해요. 카드나 자로 1분이면 맞출 수 있어요.',
-    distanceRequired: '먼저 거리를 한 번 재야 해요',
+    distanceRequired: '먼저 3 m 재기',
     distanceRequiredMessage:
       '이 카메라는 스스로 거리를 알 수 없어요. 줄자로 3 m를 한 번 재면 1년 동안 기억할게요.',
   },
@@ -86,6 +85,10 @@ export const screening: Translation<typeof english> = {
     displayError: {
       title: '화면 크기를 읽지 못했어요',
       message: '초롱을 닫았다가 다시 열어 주세요.',
+    },
+    missingChild: {
+      title: '아이 정보를 찾을 수 없어요',
+      message: '다른 휴대폰에서 삭제했을 수 있어요.',
     },
     permission: {
       title: '검사에 카메라가 필요해요',

@@ -1,16 +1,33 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
 
 import type { DistanceCalibration } from '../../domain/distance';
 import { isCalibrationExpired } from '../../domain/distanceCalibration';
 import type { ScreenCalibration } from '../../domain/screenCalibration';
 import { childrenApi } from '../../services/api/childrenApi';
-import { sessionEnded } from './sessionSlice';
+import { isAccountReset } from './accountReset';
 
 /** Measurements that hold only on this phone, so the server never stores them. */
 export interface CalibrationState {
   screen: ScreenCalibration | null;
   distanceByChildId: Partial<Record<string, DistanceCalibration>>;
 }
+
+const positiveNumber = z.number().positive();
+
+export const calibrationSchema = z.object({
+  screen: z
+    .object({ pixelsPerInch: positiveNumber, shortSidePx: positiveNumber })
+    .nullable(),
+  distanceByChildId: z.record(
+    z.string(),
+    z.object({
+      ipdPx: positiveNumber,
+      frameSize: z.object({ width: positiveNumber, height: positiveNumber }),
+      measuredAt: z.iso.datetime(),
+    }),
+  ),
+});
 
 const initialState: CalibrationState = { screen: null, distanceByChildId: {} };
 
@@ -36,7 +53,7 @@ export const calibrationSlice = createSlice({
   extraReducers: builder =>
     builder
       // The screen calibration describes the phone, so it outlives the account.
-      .addCase(sessionEnded, state => {
+      .addMatcher(isAccountReset, state => {
         state.distanceByChildId = {};
       })
       .addMatcher(

@@ -1,13 +1,17 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
 
-import { sessionEnded } from './sessionSlice';
+import { isAccountReset } from './accountReset';
 
-export interface GuidanceState {
-  isMuted: boolean;
-  practicedChildIds: string[];
-}
+export const guidanceSchema = z.object({
+  isMuted: z.boolean(),
+  practicedChildIds: z.array(z.string()),
+});
 
-const initialState: GuidanceState = { isMuted: false, practicedChildIds: [] };
+const initialState: z.infer<typeof guidanceSchema> = {
+  isMuted: false,
+  practicedChildIds: [],
+};
 
 export const guidanceSlice = createSlice({
   name: 'guidance',
@@ -22,7 +26,8 @@ export const guidanceSlice = createSlice({
       }
     },
   },
-  extraReducers: builder => builder.addCase(sessionEnded, () => initialState),
+  extraReducers: builder =>
+    builder.addMatcher(isAccountReset, () => initialState),
 });
 
 export const { muteToggled, practiceCompleted } = guidanceSlice.actions;

@@ -1,0 +1,89 @@
+import { useCallback, useEffect, useMemo } from 'react';
+
+import type { DistanceModel } from '../../../domain/distance';
+import type { Answer } from '../../../domain/screening/procedure';
+import { isStageRunning } from '../../../domain/screening/state';
+import { useAbandonTestMutation } from '../../../services/api/screeningApi';
+import { useDevice } from '../../../services/device/DeviceContext';
+import { useAppDispatch, useIsOnline } from '../../../shared/redux/hooks';
+import { useIsForeground } from '../useIsForeground';
+import { useKeepAwake } from '../useKeepAwake';
+import { createTestClient } from './testClient';
+import { useResultSaving } from './useResultSaving';
+import { useScreeningCamera } from './useScreeningCamera';
+import { useInterruption, useScreeningMachine } from './useScreeningMachine';
+
+/** Connects the screening state machine to the device and the server. */
+export function useScreeningSession(
+  testId: string,
+  distanceModel: DistanceModel,
+) {
+  const dispatch = useAppDispatch();
+  const { display, feedback } = useDevice();
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+  const [abandonTest] = useAbandonTestMutation();
+  const client = useMemo(
+    () => createTestClient(dispatch, testId),
+    [dispatch, testId],
+  );
+  const [state, machine] = useScreeningMachine();
+  const camera = useScreeningCamera(state, machine, client, distanceModel);
+  const saving = useResultSaving(state, machine, client);
+  const isAbandoned = state.phase === 'abandoned';
+  const isBright =
+    isForeground && (state.phase === 'positioning' || isStageRunning(state));
+
+  useInterruption(machine, 'background', !isForeground);
+  useInterruption(machine, 'offline', !isOnline);
+  useKeepAwake(!isAbandoned);
+
+  // A call that took the camera has usually ended when the app returns.
+  useEffect(() => {
+    if (isForeground) {
+      machine.sendEvent({
+        type: 'interruptionEnded',
+        interruption: 'cameraError',
+      });
+    }
+  }, [machine, isForeground]);
+
+  useEffect(() => {
+    if (!isBright) {
+      return;
+    }
+    display.maximizeBrightness();
+    return () => display.restoreBrightness();
+  }, [display, isBright]);
+
+  // If this request fails, the server abandons the idle test by itself.
+  useEffect(() => {
+    if (isAbandoned && isOnline) {
+      abandonTest(testId);
+    }
+  }, [abandonTest, isAbandoned, isOnline, testId]);
+
+  const submitAnswer = useCallback(
+    (answer: Answer) => {
+      const { trials } = machine.getState();
+      machine.sendEvent({ type: 'answered', answer });
+      if (machine.getState().trials.length > trials.length) {
+        feedback.triggerHaptic();
+      }
+    },
+    [feedback, machine],
+  );
+  const undoAnswer = useCallback(
+    () => machine.sendEvent({ type: 'undoRequested' }),
+    [machine],
+  );
+
+  return {
+    state,
+    camera,
+    saving,
+    sendEvent: machine.sendEvent,
+    submitAnswer,
+    undoAnswer,
+  };
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/common/Button';
+import { MessageState } from '../../../components/common/MessageState';
+import { Screen } from '../../../components/common/Screen';
+import { ScreenHeader } from '../../../components/common/ScreenHeader';
+import { ScrollContent } from '../../../components/common/ScrollContent';
+import type { AbandonReason } from '../../../domain/screening/state';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { CannotFinishCard } from '../components/CannotFinishCard';
+
+interface AbandonedViewProps {
+  childId: string;
+  reason: AbandonReason;
+  onRestart(): void;
+}
+
+export function AbandonedView({
+  childId,
+  reason,
+  onRestart,
+}: AbandonedViewProps): ReactElement {
+  const { t } = useTranslation('screening');
+  const navigation = useNavigation();
+  const message = t(`abandoned.${reason}`);
+  useAnnouncement(message);
+  return (
+    <Screen
+      header={<ScreenHeader title={t('abandoned.header')} exit="close" />}
+      footer={
+        <>
+          <Button label={t('abandoned.restart')} onPress={onRestart} />
+          <Button
+            label={t('backToHome')}
+            variant="text"
+            onPress={() =>
+              navigation.navigate('Home', undefined, { pop: true })
+            }
+          />
+        </>
+      }
+    >
+      <ScrollContent>
+        <MessageState title={t('abandoned.title')} message={message} />
+        <CannotFinishCard childId={childId} />
+      </ScrollContent>
+    </Screen>
+  );
+}
