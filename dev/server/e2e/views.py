@@ -41,7 +41,7 @@ class MailView(PublicView):
         mails = []
         for key, message in sorted(maildir.items(), key=lambda item: item[1].get_date()):
             mail = decode_mail(message)
-            if mail["to"] == request.data["email"]:
+            if mail["to"] == dict(request.data)["email"]:
                 mails.append(mail)
                 maildir.remove(key)
         return Response(mails)
@@ -71,6 +71,6 @@ class CompletedTestView(PublicView):
 
 class ScheduledJobView(PublicView):
     def post(self, request: Request, name: str) -> Response:
-        run_task = import_string(settings.CELERY_BEAT_SCHEDULE[name]["task"])
+        run_task = import_string(str(settings.CELERY_BEAT_SCHEDULE[name]["task"]))
         run_task()
         return Response()
