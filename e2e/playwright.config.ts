@@ -15,6 +15,7 @@ import {
   E2E_DATABASE_URL,
   E2E_REDIS_URL,
   INSTANCE_DIRECTORY,
+  INSTANCE_NAME,
   PREVIEW_PORT,
   PREVIEW_URL,
   SMTP_PORT,
@@ -22,7 +23,8 @@ import {
 import { TIME_ZONE } from './support/seeder';
 
 const STARTUP_TIMEOUT_MS = 300_000;
-const VITE_OPTIONS = `dev/preview --outDir "${path.join(INSTANCE_DIRECTORY, 'preview')}" --logLevel error`;
+// Each instance's build has its own API address and output directory, so it is its own Vite mode.
+const VITE_OPTIONS = `dev/preview --mode ${INSTANCE_NAME} --outDir "${path.join(INSTANCE_DIRECTORY, 'preview')}" --logLevel error`;
 
 const serverOptions = {
   cwd: SERVER_DIRECTORY,

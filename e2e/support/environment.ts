@@ -31,7 +31,5 @@ export const E2E_DATABASE_URL = replaceUrlPath(
   `/chorong_e2e_${INSTANCE_INDEX}`,
 );
 export const E2E_REDIS_URL = replaceUrlPath(REDIS_URL, `/${INSTANCE_INDEX}`);
-export const INSTANCE_DIRECTORY = path.join(
-  STATE_DIRECTORY,
-  `e2e-${INSTANCE_INDEX}`,
-);
+export const INSTANCE_NAME = `e2e-${INSTANCE_INDEX}`;
+export const INSTANCE_DIRECTORY = path.join(STATE_DIRECTORY, INSTANCE_NAME);
