@@ -1,4 +1,16 @@
+import { useLiveEvents } from '../background/useLiveEvents';
+import type { ReactElement } from 'react';
+
+import { GuardianEffects } from '../background/GuardianEffects';
+import { useNotificationSync } from '../background/useNotificationSync';
+import { useAppSelector, useUser } from '../shared/redux/hooks';
+import { selectAccessLevel } from './accessLevel';
+
 /** Runs the background work of a session. */
-export function SessionEffects(): null {
-  return null;
+export function SessionEffects(): ReactElement | null {
+  useLiveEvents();
+  const accessLevel = useAppSelector(selectAccessLevel);
+  const userId = useUser()?.id;
+  useNotificationSync();
+  return accessLevel === 'guardian' ? <GuardianEffects key={userId} /> : null;
 }

@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 interface PillTabsProps<Value extends string> {
   tabs: readonly { value: Value; label: string }[];
   selectedValue: Value;
-  onSelect(value: Value): void;
+  onSelect(value: NoInfer<Value>): void;
   /** For tabs on a card instead of the page. */
   isOnSurface?: boolean;
 }

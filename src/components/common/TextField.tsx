@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useTheme } from '../../styles/theme';
@@ -6,7 +6,10 @@ import { fonts, typography } from '../../styles/tokens';
 import { Field, type FieldProps, useFieldStyles } from './Field';
 
 type TextFieldProps = FieldProps &
-  Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'>;
+  Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
+    /** Lets a form focus the input that has an error. */
+    ref?: Ref<TextInput>;
+  };
 
 export function TextField({
   label,

@@ -19,5 +19,16 @@ export const errors = {
   mail_unavailable: 'We couldn’t send the e-mail. Please try again shortly.',
   age_not_eligible: 'The test is for children aged 3 to 12.',
   test_not_in_progress: 'This test has ended. Please start a new one.',
+  share_failed: 'We couldn’t open the share sheet. Please try again.',
   storage_unavailable: 'Photos are unavailable for a moment.',
+  region_not_supported: 'Booking is available in Korea only',
+  district_required: 'Choose your district first.',
+  completed_test_required: 'Finish a vision test before booking.',
+  too_many_open_appointments:
+    'A child can have up to 5 open appointments. Cancel one first.',
+  slot_taken: 'That time was just taken.',
+  slot_overlap: 'That overlaps another slot.',
+  invalid_transition: 'This appointment has already changed.',
+  cancellation_deadline_passed:
+    'Appointments can be cancelled until 24 hours before they start.',
 } as const;

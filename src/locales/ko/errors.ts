@@ -20,5 +20,15 @@ export const errors: Translation<typeof english> = {
   mail_unavailable: '메일을 보내지 못했어요. 잠시 후 다시 시도해 주세요.',
   age_not_eligible: '만 3세부터 12세까지 검사할 수 있어요.',
   test_not_in_progress: '이미 끝난 검사예요. 새로 시작해 주세요.',
+  share_failed: '공유 창을 열지 못했어요. 다시 시도해 주세요.',
   storage_unavailable: '지금은 사진을 불러올 수 없어요.',
+  region_not_supported: '예약은 한국에서만 할 수 있어요',
+  district_required: '먼저 지역을 골라 주세요.',
+  completed_test_required: '시력 검사를 마친 뒤에 예약할 수 있어요.',
+  too_many_open_appointments:
+    '진행 중인 예약은 아이마다 5개까지예요. 하나를 먼저 취소해 주세요.',
+  slot_taken: '방금 예약된 시간이에요.',
+  slot_overlap: '다른 진료 시간과 겹쳐요.',
+  invalid_transition: '이미 상태가 바뀐 예약이에요.',
+  cancellation_deadline_passed: '예약 24시간 전까지만 취소할 수 있어요.',
 };

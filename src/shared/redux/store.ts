@@ -4,36 +4,48 @@ import {
   type ThunkAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { persistReducer, persistStore } from 'redux-persist';
+import { persistStore } from 'redux-persist';
 
 import { baseApi } from '../../services/api/baseApi';
 import { createHttpClient } from '../../services/api/httpClient';
 import { createTokenCache } from '../../services/api/tokenCache';
 import type { DeviceServices } from '../../services/device/deviceServices';
 import type { KeyValueStorage } from '../../services/device/keyValueStorage';
+import { appointmentsSchema, appointmentsSlice } from './appointmentsSlice';
+import { cacheSchema } from './cacheSchema';
 import { cacheSlice } from './cacheSlice';
-import { calibrationSlice } from './calibrationSlice';
+import { calibrationSchema, calibrationSlice } from './calibrationSlice';
 import { connectivitySlice } from './connectivitySlice';
 import type { StoreDependencies } from './dependencies';
-import { guidanceSlice } from './guidanceSlice';
+import { guidanceSchema, guidanceSlice } from './guidanceSlice';
+import { notificationsSchema, notificationsSlice } from './notificationsSlice';
+import { persistValidated } from './persistence';
 import { sessionSlice } from './sessionSlice';
 import { endSession } from './sessionThunks';
 
 function createRootReducer(storage: KeyValueStorage) {
   return combineReducers({
     [baseApi.reducerPath]: baseApi.reducer,
-    cache: persistReducer(
-      { key: 'cache', version: 1, storage, timeout: 0 },
+    appointments: persistValidated(
+      { key: 'appointments', version: 1, schema: appointmentsSchema, storage },
+      appointmentsSlice.reducer,
+    ),
+    cache: persistValidated(
+      { key: 'cache', version: 1, schema: cacheSchema, storage },
       cacheSlice.reducer,
     ),
-    calibration: persistReducer(
-      { key: 'calibration', version: 1, storage, timeout: 0 },
+    calibration: persistValidated(
+      { key: 'calibration', version: 1, schema: calibrationSchema, storage },
       calibrationSlice.reducer,
     ),
     connectivity: connectivitySlice.reducer,
-    guidance: persistReducer(
-      { key: 'guidance', version: 1, storage, timeout: 0 },
+    guidance: persistValidated(
+      { key: 'guidance', version: 1, schema: guidanceSchema, storage },
       guidanceSlice.reducer,
+    ),
+    notifications: persistValidated(
+      { key: 'notifications', version: 1, schema: notificationsSchema, storage },
+      notificationsSlice.reducer,
     ),
     session: sessionSlice.reducer,
   });

@@ -1,0 +1,67 @@
+import moment from 'moment';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { Divider } from '../../components/common/Divider';
+import { Icon } from '../../components/common/Icon';
+import { layoutStyles } from '../../components/common/layoutStyles';
+import { Notice } from '../../components/common/Notice';
+import { formatClinicDateTime } from '../../locales/clinicTime';
+import type { Clinic } from '../../services/api/clinicsApi';
+import { spacing } from '../../styles/tokens';
+import { ClinicHeading } from './ClinicHeading';
+
+const CANCELLATION_NOTICE_HOURS = 24;
+
+interface BookingTimeCardProps {
+  clinic: Clinic;
+  startsAt: string;
+  onChangeTime(): void;
+}
+
+export function BookingTimeCard({
+  clinic,
+  startsAt,
+  onChangeTime,
+}: BookingTimeCardProps): ReactElement {
+  const { t } = useTranslation('booking');
+  const canCancel =
+    moment(startsAt).diff(moment(), 'hours', true) >= CANCELLATION_NOTICE_HOURS;
+  return (
+    <Card>
+      <ClinicHeading clinic={clinic} subtitle={clinic.address} />
+      <Divider />
+      <View style={[layoutStyles.row, styles.timeRow]}>
+        <Icon name="calendar-clock-outline" />
+        <AppText variant="bodyStrong" style={layoutStyles.fill}>
+          {formatClinicDateTime(startsAt)}
+        </AppText>
+        <Button
+          isCompact
+          variant="text"
+          label={t('form.changeTime')}
+          accessibilityLabel={t('form.changeTimeLabel')}
+          onPress={onChangeTime}
+          style={styles.changeButton}
+        />
+      </View>
+      {!canCancel && (
+        <Notice
+          tone="warning"
+          icon="clock-alert-outline"
+          title={t('form.soonTitle')}
+          message={t('form.soonMessage')}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  timeRow: { marginVertical: -spacing.sm },
+  changeButton: { marginRight: -spacing.md },
+});
