@@ -1,6 +1,8 @@
 import i18next, { t } from 'i18next';
 import moment, { type MomentInput } from 'moment';
 
+import type { Schemas } from '../services/api/types';
+
 export const ISO_DATE_FORMAT = 'YYYY-MM-DD';
 
 const LOWEST_MEASURABLE_ACUITY = 0.1;
@@ -24,4 +26,11 @@ export function formatShortDate(value: MomentInput): string {
   return moment(value).isSame(moment(), 'year')
     ? localizeMoment(value).format(t('dateFormat.short'))
     : formatDate(value);
+}
+
+/** "Mapo-gu, Seoul" or "서울특별시 마포구" */
+export function formatDistrict(district: Schemas['District']): string {
+  return i18next.language === 'ko'
+    ? `${district.provinceKo} ${district.nameKo}`
+    : `${district.nameEn}, ${district.provinceEn}`;
 }

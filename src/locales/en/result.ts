@@ -1,1 +1,94 @@
-export const result = {} as const;
+export const result = {
+  title: 'Result',
+  withGlasses: 'with glasses',
+  withoutGlasses: 'without glasses',
+  headline: {
+    normal: '{{name}} sees as expected',
+    drop: '{{name}} saw less than last time',
+    symptoms: '{{name}} should see an eye doctor',
+    recheck: 'Test {{name}} again soon',
+    refer: 'Have {{name}}’s eyes examined',
+  },
+  reason: {
+    none: 'Both eyes are in the expected range at age {{age}}.',
+    rightEyeLow:
+      'The right eye sees less clearly than expected at age {{age}}.',
+    leftEyeLow: 'The left eye sees less clearly than expected at age {{age}}.',
+    bothEyesLow: 'Both eyes see less clearly than expected at age {{age}}.',
+    gap: 'One eye sees less clearly than the other.',
+    rightEyeBorderline:
+      'The right eye is just below the expected range at age {{age}}.',
+    leftEyeBorderline:
+      'The left eye is just below the expected range at age {{age}}.',
+    bothEyesBorderline:
+      'Both eyes are just below the expected range at age {{age}}.',
+  },
+  advice: {
+    normal:
+      'Still see an eye doctor if you notice squinting, a turned eye, a head tilt or a white pupil.',
+    drop: 'Test again within a few days. If the result stays lower than before, see an eye doctor.',
+    symptoms:
+      'This test can’t explain the signs you noticed, so they need an examination.',
+    recheck:
+      'Test again within a few days, when your child is rested. If the result is no better, see an eye doctor.',
+    refer:
+      'An eye doctor can find out why. Treatment works best when it starts early.',
+    referForGap:
+      'This can be an early sign of a lazy eye, which an eye doctor can check. A lapse of attention can cause it too, so you can test again after a rest. This result stays in History.',
+  },
+  symptoms: {
+    title: 'See an eye doctor about what you noticed',
+    urgentTitle: 'See an eye doctor today or tomorrow',
+    advice: 'These signs need an examination, whatever the result.',
+    urgentAdvice:
+      'A white glow in the pupil can be a sign of a serious eye disease. Call a clinic now instead of waiting for a booking.',
+    findClinic: 'Find a clinic',
+  },
+  warning: {
+    R: 'Right eye dropped {{count}} levels',
+    L: 'Left eye dropped {{count}} levels',
+    dropDetail: 'From {{previous}} on {{date}} to {{current}}.',
+    gap: 'The eyes differ by {{count}} levels',
+    gapDetail: 'Right {{right}}, left {{left}}.',
+  },
+  acuityLabel: '{{eye}}: {{acuity}}',
+  belowLowestAcuity: 'below 0.1',
+  expectedRange:
+    'Expected at age {{age}}: {{acuity}} or higher. The test goes up to 1.0.',
+  nextTest: 'Next test',
+  distance: 'Measured distance',
+  disclaimer:
+    'This is a screening, not a diagnosis. If sight worsens suddenly or an eye hurts, get care the same day.',
+  newerResult: 'There is a newer result, from {{date}}.',
+  openNewerResult: 'Open the latest result',
+  localDoctor: {
+    title: 'See an eye doctor near you',
+    message:
+      'Booking is available in Korea only. Share the report with a local eye doctor, ideally one who treats children.',
+  },
+  findSpecialist: 'Find a specialist',
+  testAgain: 'Test again',
+  unfinished: {
+    title: 'This test has no result',
+    message: 'It ended before both eyes were tested.',
+  },
+  report: {
+    share: 'Share report',
+    title: 'Report for the doctor',
+    message:
+      'A one-page PDF with this result, the answers at each level and earlier tests. It includes your child’s name and birth date.',
+    language: 'Language of the report',
+    confirm: 'Share PDF',
+    offline: 'The report needs a connection.',
+  },
+  simulation: {
+    title: 'See how it may look',
+    result: 'As measured',
+    clear: 'Clear sight',
+    noticeTitle: 'Only an approximation',
+    notice:
+      'Real sight can be worse than this picture suggests, and children rarely notice blur themselves. Follow the advice on the result, not the picture.',
+    pictureLabel:
+      'A classroom, blurred to approximate an eyesight of {{acuity}}',
+  },
+} as const;

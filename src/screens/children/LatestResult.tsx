@@ -8,8 +8,10 @@ import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
 import { layoutStyles } from '../../components/common/layoutStyles';
 import { OutcomeBadge } from '../../components/common/OutcomeBadge';
+import { TestWarnings } from '../../components/common/TestWarnings';
 import { Touchable } from '../../components/common/Touchable';
 import { formatShortDate } from '../../locales/formats';
+import { isCompletedTest } from '../../services/api/completedTest';
 import type { VisionTest } from '../../services/api/types';
 import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
@@ -22,10 +24,10 @@ export function LatestResult({
   const { t } = useTranslation('children');
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const { outcome, rightAcuity, leftAcuity } = test;
-  if (outcome === null || rightAcuity === null || leftAcuity === null) {
+  if (!isCompletedTest(test)) {
     return null;
   }
+  const { outcome, rightAcuity, leftAcuity } = test;
   return (
     <Touchable
       onPress={() => navigation.navigate('Result', { testId: test.id })}
@@ -44,6 +46,7 @@ export function LatestResult({
         <Icon name="chevron-right" size={20} color={colors.textSecondary} />
       </View>
       <AcuityTiles rightAcuity={rightAcuity} leftAcuity={leftAcuity} />
+      <TestWarnings test={test} />
     </Touchable>
   );
 }

@@ -44,7 +44,12 @@ function createRootReducer(storage: KeyValueStorage) {
       guidanceSlice.reducer,
     ),
     notifications: persistValidated(
-      { key: 'notifications', version: 1, schema: notificationsSchema, storage },
+      {
+        key: 'notifications',
+        version: 1,
+        schema: notificationsSchema,
+        storage,
+      },
       notificationsSlice.reducer,
     ),
     session: sessionSlice.reducer,

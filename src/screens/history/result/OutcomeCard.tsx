@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
+import { layoutStyles } from '../../../components/common/layoutStyles';
+import { OutcomeBadge } from '../../../components/common/OutcomeBadge';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { formatShortDate } from '../../../locales/formats';
+import type { CompletedTest } from '../../../services/api/completedTest';
+import { interpretTest } from './interpretation';
+
+interface OutcomeCardProps {
+  test: CompletedTest;
+  childName: string;
+  isLatest: boolean;
+}
+
+export function OutcomeCard({
+  test,
+  childName,
+  isLatest,
+}: OutcomeCardProps): ReactElement {
+  const { t } = useTranslation(['result', 'common']);
+  const navigation = useNavigation();
+  const { headline, reasons, advice, isRetestOffered } = interpretTest(test);
+  const title = t(`headline.${headline}`, { name: childName });
+  const explanation = [
+    ...reasons.map(reason => t(`reason.${reason}`, { age: test.ageYears })),
+    t(`advice.${advice}`),
+  ].join(' ');
+  useAnnouncement(`${t(`common:outcome.${test.outcome}`)}. ${title}`);
+  return (
+    <Card>
+      <View style={layoutStyles.row}>
+        <OutcomeBadge outcome={test.outcome} />
+        <AppText
+          variant="caption"
+          isSecondary
+          align="right"
+          style={layoutStyles.fill}
+        >
+          {formatShortDate(test.finishedAt)} ·{' '}
+          {t(test.withGlasses ? 'withGlasses' : 'withoutGlasses')}
+        </AppText>
+      </View>
+      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.6}>
+        {title}
+      </AppText>
+      <AppText isSecondary>{explanation}</AppText>
+      {isLatest && isRetestOffered && (
+        <Button
+          isCompact
+          variant="tinted"
+          icon="refresh"
+          label={t('testAgain')}
+          onPress={() =>
+            navigation.navigate('TestSetup', { childId: test.childId })
+          }
+        />
+      )}
+    </Card>
+  );
+}
