@@ -1,0 +1,1 @@
+"""Tests of the whole server. Each app has its own tests beside its code."""

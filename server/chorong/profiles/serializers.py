@@ -54,15 +54,18 @@ class UserSerializer(serializers.ModelSerializer[User]):
 
 class UserUpdateSerializer(serializers.Serializer[Any]):
     region = serializers.ChoiceField(Region.choices)
-    district = serializers.PrimaryKeyRelatedField(
-        queryset=District.objects.all(),
-        pk_field=serializers.RegexField(r"^[0-9]{5}$"),
-        allow_null=True,
-        help_text="A district code.",
-    )
+    district = serializers.CharField(allow_null=True, help_text="A district code.")
     language = serializers.ChoiceField(Language.choices)
     time_zone = serializers.CharField(validators=[validate_time_zone])
     push_token = serializers.CharField(max_length=512, allow_null=True)
+
+    def validate_district(self, code: str | None) -> District | None:
+        district = District.objects.filter(code=code).first()
+        if code and district is None:
+            raise serializers.ValidationError(
+                "No district has this code.", FieldErrorCode.DOES_NOT_EXIST
+            )
+        return district
 
 
 class ChildSerializer(serializers.ModelSerializer[Child]):

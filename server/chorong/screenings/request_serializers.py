@@ -2,9 +2,8 @@
 
 import math
 from decimal import Decimal
-from typing import Any
+from typing import IO, Any
 
-from django.core.files.uploadedfile import UploadedFile
 from rest_framework import serializers
 
 from chorong.accounts.models import Language
@@ -77,8 +76,8 @@ class AnalyzeFrameSerializer(serializers.Serializer[Any]):
         min_value=MIN_FOCAL_LENGTH_PX, max_value=MAX_FOCAL_LENGTH_PX, required=False
     )
 
-    def validate_frame(self, frame: UploadedFile) -> bytes:
-        return bytes(frame.read())
+    def validate_frame(self, frame: IO[bytes]) -> bytes:
+        return frame.read()
 
 
 class StoreFrameSerializer(AnalyzeFrameSerializer):
