@@ -73,10 +73,12 @@ export function CameraView({
     onInterruptionStarted: handleInterruption,
   });
 
-  useEffect(
-    () => () => stillRequests.rejectAll('CameraView was unmounted.'),
-    [stillRequests],
-  );
+  // A request that outlived its session would time out during the next one.
+  useEffect(() => {
+    if (isActive) {
+      return () => stillRequests.rejectAll('The camera session stopped.');
+    }
+  }, [isActive, stillRequests]);
 
   useImperativeHandle(
     ref,

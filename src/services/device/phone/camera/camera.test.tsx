@@ -202,7 +202,12 @@ describe('the stream', () => {
 describe('failures', () => {
   test.each([
     ['a timeout', () => jest.advanceTimersByTime(STILL_TIMEOUT_MS), 'No frame'],
-    ['unmounting', () => screen.unmount(), 'unmounted'],
+    ['unmounting', () => screen.unmount(), 'session stopped'],
+    [
+      'deactivation',
+      () => screen.rerender(<camera.CameraView isActive={false} />),
+      'session stopped',
+    ],
     [
       'a session error',
       () => getCameraOptions().onError(new Error('Camera disabled')),
