@@ -1,7 +1,7 @@
-import { useLiveEvents } from '../background/useLiveEvents';
 import type { ReactElement } from 'react';
 
 import { GuardianEffects } from '../background/GuardianEffects';
+import { useLiveEvents } from '../background/useLiveEvents';
 import { useNotificationSync } from '../background/useNotificationSync';
 import { useAppSelector, useUser } from '../shared/redux/hooks';
 import { selectAccessLevel } from './accessLevel';
