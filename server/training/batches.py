@@ -56,7 +56,7 @@ def draw_face_batch(rng: Generator, samples: SampleSet) -> Batch:
                 "is_face": label["is_face"],
             }
         )
-    return _collate_rows(rows)
+    return collate_rows(rows)
 
 
 def draw_eye_batch(rng: Generator, samples: SampleSet) -> Batch:
@@ -80,14 +80,14 @@ def draw_eye_batch(rng: Generator, samples: SampleSet) -> Batch:
                     "coverage": label["coverage"][eye_index],
                 }
             )
-    return _collate_rows(rows)
+    return collate_rows(rows)
 
 
 def _perturb_axis(rng: Generator, axis: Array, severity: float) -> Array:
     return rotate_points(axis * rng.lognormal(0, 0.07 * severity), rng.normal(0, 4 * severity))
 
 
-def _collate_rows(rows: list[dict[str, Array]]) -> Batch:
+def collate_rows(rows: list[dict[str, Array]]) -> Batch:
     batch = {
         key: torch.from_numpy(np.array([row[key] for row in rows], np.float32)) for key in rows[0]
     }

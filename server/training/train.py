@@ -1,7 +1,6 @@
 """Trains the face or the eye network on sample shards and exports it as ONNX."""
 
 import argparse
-from collections import Counter
 from pathlib import Path
 
 import cv2
@@ -13,13 +12,12 @@ from training.architectures import CropNetwork, create_eye_network, create_face_
 from training.batches import SampleSet, draw_eye_batch, draw_face_batch
 from training.losses import compute_eye_losses, compute_face_losses
 from training.muon import Muon
+from training.optimization import minimize_losses
 
 TASKS = {
     "face": (create_face_network, draw_face_batch, compute_face_losses),
     "eye": (create_eye_network, draw_eye_batch, compute_eye_losses),
 }
-WARMUP_STEP_COUNT = 50
-LOG_INTERVAL = 250
 
 
 def train_network(task: str, samples: SampleSet, step_count: int, seed: int) -> CropNetwork:
@@ -33,26 +31,12 @@ def train_network(task: str, samples: SampleSet, step_count: int, seed: int) -> 
         Muon(matrices, lr=0.02, weight_decay=0.03),
         torch.optim.Adam([*vectors, *network.head.parameters()], lr=0.003),
     ]
-    schedulers = [
-        torch.optim.lr_scheduler.LambdaLR(
-            optimizer, lambda step: min((step + 1) / WARMUP_STEP_COUNT, 1 - step / step_count)
-        )
-        for optimizer in optimizers
-    ]
-    loss_totals: Counter[str] = Counter()
-    for step in range(1, step_count + 1):
+
+    def compute_batch_losses() -> dict[str, torch.Tensor]:
         batch = draw_batch(rng, samples)
-        losses = compute_losses(network(batch["crop"]), batch)
-        network.zero_grad()
-        sum(losses.values()).backward()
-        for optimizer, scheduler in zip(optimizers, schedulers, strict=True):
-            optimizer.step()
-            scheduler.step()
-        loss_totals.update({name: loss.item() for name, loss in losses.items()})
-        if step % LOG_INTERVAL == 0:
-            means = {name: round(total / LOG_INTERVAL, 4) for name, total in loss_totals.items()}
-            print(f"Step {step}: {means}", flush=True)
-            loss_totals.clear()
+        return compute_losses(network(batch["crop"]), batch)
+
+    minimize_losses(compute_batch_losses, optimizers, step_count)
     return network.to(memory_format=torch.contiguous_format).eval()
 
 

@@ -9,12 +9,14 @@ from chorong.frame_analysis.decisions import (
     FaceMeasurement,
     classify_covered_eye,
     compute_ipd_px,
-    remove_near_faces,
 )
 from chorong.frame_analysis.results import BoundingBox, FrameAnalysis
 from chorong.frame_analysis.search import FaceSearch
+from chorong.frame_analysis.selection import rank_faces
 
-MIN_IMAGE_SIDE = 32
+TYPICAL_FOCAL_LENGTH_PER_LONG_SIDE = 0.73
+# A crop's size says nothing about the lens, so the estimate assumes at least a 720p frame.
+MIN_FRAME_LONG_SIDE = 1280
 BOX_SIZE_PER_IPD = 2.4
 BOX_CENTER = np.array([0, 0.5])  # in IPDs from the midpoint of the pupils
 # A high percentile reflects the light, whereas a mean would reflect the skin's tone.
@@ -35,8 +37,9 @@ class NeuralFrameAnalyzer:
         self, image: NDArray[np.uint8], focal_length_px: float | None
     ) -> FrameAnalysis:
         """Analyze a whole frame or an unscaled crop of one, as upright RGB pixels."""
-        is_searchable = min(image.shape[:2]) >= MIN_IMAGE_SIDE
-        measurements = self._search.find_faces(image, focal_length_px) if is_searchable else []
+        if focal_length_px is None:
+            focal_length_px = _estimate_focal_length_px(image)
+        measurements = self._search.find_faces(image, focal_length_px)
         if not measurements:
             return FrameAnalysis(
                 face_found=False,
@@ -46,22 +49,24 @@ class NeuralFrameAnalyzer:
                 face_count=0,
                 is_underexposed=_is_underexposed(image),
             )
-        measurements = remove_near_faces(measurements)
-        image_center = np.array(image.shape[1::-1]) / 2
-        child = min(
-            measurements, key=lambda m: np.hypot(*(m.face.pupils.mean(axis=0) - image_center))
-        )
+        faces = rank_faces(measurements, focal_length_px, np.array(image.shape[1::-1]) / 2)
+        child = faces[0]
         box = _compute_bounding_box(child, image)
         return FrameAnalysis(
             face_found=True,
             ipd_px=compute_ipd_px(child),
             eye_covered=classify_covered_eye(child),
             face_bounding_box=box,
-            face_count=len(measurements),
+            face_count=len(faces),
             is_underexposed=_is_underexposed(
                 image[box.y : box.y + box.height, box.x : box.x + box.width]
             ),
         )
+
+
+def _estimate_focal_length_px(image: NDArray[np.uint8]) -> float:
+    """Return a typical value, which guides the search but never enters the reported IPD."""
+    return TYPICAL_FOCAL_LENGTH_PER_LONG_SIDE * max(*image.shape[:2], MIN_FRAME_LONG_SIDE)
 
 
 def _compute_bounding_box(measurement: FaceMeasurement, image: NDArray[np.uint8]) -> BoundingBox:

@@ -16,21 +16,20 @@ MAX_YAW_DEGREES = 27
 MAX_IPD_ERROR = 0.06
 MIN_IPD_PX = 8
 
-# A face this many times larger than another one is at most this fraction as far away.
-NEAR_FACE_IPD_RATIO = 1.8
-
 
 @dataclass(frozen=True)
 class FaceMeasurement:
     face: FaceEstimate
     eyes: EyeEstimates
     detector_score: float
+    are_eyes_in_image: bool
 
 
 def classify_covered_eye(measurement: FaceMeasurement) -> EyeCovered:
     face, eyes = measurement.face, measurement.eyes
     is_measurable = (
-        abs(face.yaw_degrees) <= MAX_YAW_DEGREES
+        measurement.are_eyes_in_image
+        and abs(face.yaw_degrees) <= MAX_YAW_DEGREES
         and face.ipd_error <= MAX_IPD_ERROR
         and face.frontal_ipd_px >= MIN_IPD_PX
     )
@@ -57,13 +56,3 @@ def compute_ipd_px(measurement: FaceMeasurement) -> float:
     # With both pupils visible, the eye network's positions are the more precise.
     foreshortening = float(np.cos(np.radians(face.yaw_degrees)))
     return Alignment.from_pupils(eyes.pupils).ipd_px / foreshortening
-
-
-def remove_near_faces(measurements: list[FaceMeasurement]) -> list[FaceMeasurement]:
-    """Drop faces much nearer than the farthest one, such as a guardian's beside the phone."""
-    smallest_ipd_px = min(measurement.face.frontal_ipd_px for measurement in measurements)
-    return [
-        measurement
-        for measurement in measurements
-        if measurement.face.frontal_ipd_px < NEAR_FACE_IPD_RATIO * smallest_ipd_px
-    ]

@@ -7,11 +7,15 @@ from typing import Literal
 import numpy as np
 from numpy.typing import NDArray
 from PIL import ImageOps
+from PIL.Image import DecompressionBombError
 from PIL.JpegImagePlugin import JpegImageFile
 
 MAX_FRAME_BYTES = 8 * 1024 * 1024
 MAX_FRAME_PIXELS = 16_000_000
+# Each scan of a progressive JPEG is a pass over all pixels; encoders write about ten.
+MAX_SCAN_COUNT = 100
 JPEG_SIGNATURE = b"\xff\xd8\xff"
+START_OF_SCAN = b"\xff\xda"
 
 InvalidFrameCode = Literal["frame_too_large", "frame_not_jpeg", "frame_corrupt"]
 
@@ -37,16 +41,27 @@ def decode_frame(jpeg: bytes) -> NDArray[np.uint8]:
     try:
         with JpegImageFile(BytesIO(jpeg)) as image:
             _check_pixel_count(image.width, image.height)
+            if "progressive" in image.info:
+                _check_scan_count(jpeg.count(START_OF_SCAN))
             ImageOps.exif_transpose(image, in_place=True)
             return np.asarray(image if image.mode == "RGB" else image.convert("RGB"))
     except InvalidFrameError:
         raise
+    except DecompressionBombError as error:
+        detail = f"frame has more than the limit of {MAX_FRAME_PIXELS} pixels."
+        raise InvalidFrameError("frame_too_large", detail) from error
     # Pillow reports a malformed header, scan or EXIF block with any of these types.
-    except (OSError, SyntaxError, ValueError, TypeError, struct.error) as error:
+    except (OSError, SyntaxError, ValueError, TypeError, LookupError, struct.error) as error:
         raise InvalidFrameError("frame_corrupt", "frame is a corrupt or truncated JPEG.") from error
 
 
 def _check_pixel_count(width: int, height: int) -> None:
     if width * height > MAX_FRAME_PIXELS:
         detail = f"frame has {width}x{height} pixels; the limit is {MAX_FRAME_PIXELS}."
+        raise InvalidFrameError("frame_too_large", detail)
+
+
+def _check_scan_count(scan_count: int) -> None:
+    if scan_count > MAX_SCAN_COUNT:
+        detail = f"frame has {scan_count} progressive scans; the limit is {MAX_SCAN_COUNT}."
         raise InvalidFrameError("frame_too_large", detail)

@@ -10,6 +10,7 @@ from chorong.frame_analysis.crops import Points
 from chorong.frame_analysis.networks import compute_probabilities, load_network
 
 INPUT_SIZE_MULTIPLE = 32
+MIN_INPUT_SIDE = 12
 ANCHOR_STRIDE = 4
 MIN_SCORE = 0.15
 MAX_OVERLAP = 0.3
@@ -40,6 +41,8 @@ class FaceDetector:
         self, image: NDArray[np.uint8], scale: float, min_score: float = MIN_SCORE
     ) -> list[Detection]:
         """Search image resized by scale. Return detections in image's pixels, best first."""
+        if min(image.shape[:2]) * min(scale, 1) < MIN_INPUT_SIDE:
+            return []
         resized = equalize_brightness(resize_image(image, scale))
         height, width = resized.shape[:2]
         bottom, right = -height % INPUT_SIZE_MULTIPLE, -width % INPUT_SIZE_MULTIPLE
@@ -52,7 +55,7 @@ class FaceDetector:
         values = geometry[0][:, rows, columns].T.astype(np.float64)
         anchors = (np.column_stack([columns, rows]) + 0.5) * ANCHOR_STRIDE
         centers = (anchors + values[:, CENTER]) / scale
-        sizes = values[:, SIZE].mean(axis=1) / scale
+        sizes = np.maximum(values[:, SIZE].mean(axis=1), ANCHOR_STRIDE) / scale
         eyes = (anchors[:, None] + values[:, EYES].reshape(-1, 2, 2)) / scale - 0.5
         scores = all_scores[rows, columns]
         boxes = np.column_stack([centers - sizes[:, None] / 2, sizes, sizes])
@@ -63,7 +66,7 @@ class FaceDetector:
 def resize_image(image: NDArray[np.uint8], scale: float) -> NDArray[np.uint8]:
     """Resize without aliasing: position p maps to (p + 0.5) * scale - 0.5."""
     # Halving has a fast path in OpenCV, unlike area interpolation by any other factor.
-    while scale <= 0.5 and min(image.shape[:2]) >= 2:
+    while scale <= 0.5:
         image = np.asarray(cv2.resize(image, None, fx=0.5, fy=0.5, interpolation=cv2.INTER_AREA))
         scale *= 2
     return np.asarray(cv2.resize(image, None, fx=scale, fy=scale), np.uint8)

@@ -8,9 +8,10 @@ from numpy.typing import NDArray
 from chorong.frame_analysis.crops import Alignment, Points
 from chorong.frame_analysis.decisions import FaceMeasurement
 from chorong.frame_analysis.detection import Detection, resize_image
-from chorong.frame_analysis.networks import EyeNetwork, FaceNetwork
+from chorong.frame_analysis.networks import EyeNetwork, FaceEstimate, FaceNetwork
 
 IPD_PER_BOX_SIZE = 0.42
+EYE_RADIUS_PER_IPD = 0.3
 # The networks were trained on faces no larger than this.
 MAX_WORKING_IPD_PX = 36
 REGION_RADIUS_PER_BOX_SIZE = 1.5
@@ -34,7 +35,10 @@ class FaceMeasurer:
         right, bottom = np.maximum(detection.center + radius, 0).astype(int)
         ipd_px = IPD_PER_BOX_SIZE * detection.size
         scale = min(1, MAX_WORKING_IPD_PX / ipd_px)
-        region = resize_image(image[top:bottom, left:right], scale)
+        region = image[top:bottom, left:right]
+        if min(region.shape[:2]) < ipd_px:
+            return None
+        region = resize_image(region, scale)
 
         def convert_to_image(points: Points) -> Points:
             return (points + 0.5) / scale - 0.5 + np.array([left, top])
@@ -60,4 +64,11 @@ class FaceMeasurer:
             ),
             replace(eyes, pupils=convert_to_image(eyes.pupils)),
             detection.score,
+            _are_eyes_in_image(face, region),
         )
+
+
+def _are_eyes_in_image(face: FaceEstimate, image: NDArray[np.uint8]) -> bool:
+    """An eye beyond the image's edge is invisible, but it is not covered."""
+    margins = np.minimum(face.pupils, np.array(image.shape[1::-1]) - face.pupils)
+    return bool(margins.min() >= EYE_RADIUS_PER_IPD * face.frontal_ipd_px)

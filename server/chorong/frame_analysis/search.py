@@ -9,14 +9,11 @@ from chorong.frame_analysis.measurement import FaceMeasurer
 
 # At this focal length a child's face at 4 m is 13 px wide, about the least the detector finds.
 SEARCH_FOCAL_LENGTH_PX = 450
-TYPICAL_FOCAL_LENGTH_PER_LONG_SIDE = 0.73
-MIN_FOCAL_LENGTH_PX = 900
-MAX_SEARCH_PIXELS = 550_000
+MAX_SEARCH_PIXELS = 420_000
 # The size to which a tracked crop, a close face's frame and a candidate's surroundings are resized.
 OVERVIEW_SIZE = 128
 SURROUNDINGS_PER_BOX_SIZE = 3.5
 MAX_CANDIDATE_COUNT = 4
-CERTAIN_DETECTOR_SCORE = 0.7
 MIN_DETECTOR_SCORE = 0.3
 MIN_FACE_PROBABILITY = 0.99
 
@@ -27,9 +24,7 @@ class FaceSearch:
         self._overview_detector = FaceDetector()
         self._measurer = FaceMeasurer()
 
-    def find_faces(
-        self, image: NDArray[np.uint8], focal_length_px: float | None
-    ) -> list[FaceMeasurement]:
+    def find_faces(self, image: NDArray[np.uint8], focal_length_px: float) -> list[FaceMeasurement]:
         scale = compute_search_scale(image.shape[1], image.shape[0], focal_length_px)
         long_side = max(image.shape[:2])
         if scale * long_side > OVERVIEW_SIZE:
@@ -75,11 +70,9 @@ class FaceSearch:
         return faces
 
 
-def compute_search_scale(width: int, height: int, focal_length_px: float | None) -> float:
+def compute_search_scale(width: int, height: int, focal_length_px: float) -> float:
     """Return the smallest scale that shows a face at 4 m, within the limit on detector work."""
-    if focal_length_px is None:
-        focal_length_px = TYPICAL_FOCAL_LENGTH_PER_LONG_SIDE * max(width, height)
-    scale = SEARCH_FOCAL_LENGTH_PX / max(focal_length_px, MIN_FOCAL_LENGTH_PX)
+    scale = SEARCH_FOCAL_LENGTH_PX / max(focal_length_px, SEARCH_FOCAL_LENGTH_PX)
     return min(scale, float(np.sqrt(MAX_SEARCH_PIXELS / (width * height))))
 
 

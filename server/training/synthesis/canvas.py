@@ -48,7 +48,7 @@ class Canvas:
     def draw_line(self, mask: Array, points: ArrayLike, width: float, value: float = 255) -> None:
         thickness = max(1, round(width * self.pixels_per_ipd))
         vertices = [self._quantize(points)]
-        cv2.polylines(mask, vertices, False, (value,), thickness, cv2.LINE_AA, SUBPIXEL_BITS)  # noqa: FBT003
+        cv2.polylines(mask, vertices, False, (value,), thickness, cv2.LINE_AA, SUBPIXEL_BITS)
 
     def blur_image(self, image: Array, sigma: float) -> Array:
         return cv2.GaussianBlur(image, (0, 0), max(0.3, sigma * self.pixels_per_ipd))

@@ -1,7 +1,6 @@
 """Cluttered rooms, including round objects that resemble a face."""
 
 import cv2
-import numpy as np
 from numpy.random import Generator
 
 from training.synthesis.canvas import Array, Canvas, create_noise, fill_color, multiply_gain
