@@ -33,13 +33,15 @@ const signInSchema = z
     path: ['consents'],
   });
 
+type SignInFormValues = z.infer<typeof signInSchema>;
+
 export function SignInScreen({
   navigation,
 }: ScreenProps<'SignIn'>): ReactElement {
   const { t, i18n } = useTranslation(['auth', 'common']);
   const { colors } = useTheme();
   const [requestCode, request] = useRequestCodeMutation();
-  const { control, handleSubmit, setValue, watch } = useForm({
+  const { control, handleSubmit, setValue, watch } = useForm<SignInFormValues>({
     resolver: zodResolver(signInSchema),
     defaultValues: { mode: 'signIn', email: '', consents: NO_CONSENTS },
   });

@@ -100,7 +100,7 @@ export function ChildFormScreen({
       <ConfirmationSheet
         isDestructive
         isVisible={isDeleteSheetOpen && !isFinished}
-        title={t('form.deleteTitle', { name: formState.defaultValues?.name })}
+        title={t('form.deleteTitle', { name: child?.name ?? '' })}
         message={t('form.deleteMessage')}
         confirmLabel={t('form.deleteConfirm')}
         isLoading={deletion.isLoading}

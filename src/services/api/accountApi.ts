@@ -7,7 +7,7 @@ export const accountApi = baseApi.injectEndpoints({
       query: () => ({ url: '/me' }),
       providesTags: ['User'],
     }),
-    updateUser: build.mutation<User, Schemas['PatchedUserRequest']>({
+    updateUser: build.mutation<User, Schemas['PatchedUserUpdateRequest']>({
       query: data => ({ method: 'PATCH', url: '/me', data }),
       // The district and region select clinics, and the time zone moves due dates and reminders.
       invalidatesTags: user => (user ? ['Clinic', 'Child', 'Reminder'] : []),

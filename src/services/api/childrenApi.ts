@@ -8,13 +8,13 @@ export const childrenApi = baseApi.injectEndpoints({
       transformResponse: (page: Page<Child>) => page.results,
       providesTags: ['Child'],
     }),
-    createChild: build.mutation<Child, Schemas['ChildRequest']>({
+    createChild: build.mutation<Child, Schemas['ChildCreateRequest']>({
       query: data => ({ method: 'POST', url: '/children', data }),
       invalidatesTags: ['Child', 'Reminder'],
     }),
     updateChild: build.mutation<
       Child,
-      Schemas['PatchedChildRequest'] & { id: string }
+      Schemas['PatchedChildUpdateRequest'] & { id: string }
     >({
       query: ({ id, ...data }) => ({
         method: 'PATCH',
