@@ -3,16 +3,18 @@ import type { ReactElement, ReactNode } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsOnline } from '../../shared/redux/hooks';
+import { illustrationColors } from '../../styles/colors';
 import { createThemedStyles, useTheme } from '../../styles/theme';
-import { spacing } from '../../styles/tokens';
+import { radius, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { layoutStyles } from './layoutStyles';
+import { Mascot } from './Mascot';
 
 const BAND_OVERLAP = 40;
 
 interface BrandHeaderProps {
   title: string;
-  leading?: ReactNode;
   /** Icon buttons in the `onBand` colour. */
   actions?: ReactNode;
 }
@@ -20,7 +22,6 @@ interface BrandHeaderProps {
 /** The teal header of a role's first screen. */
 export function BrandHeader({
   title,
-  leading,
   actions,
 }: BrandHeaderProps): ReactElement {
   const { colors } = useTheme();
@@ -31,7 +32,9 @@ export function BrandHeader({
     <View style={[styles.band, { paddingTop: insets.top }]}>
       {isFocused && <StatusBar barStyle="light-content" />}
       <View style={[layoutStyles.column, styles.titleRow]}>
-        {leading}
+        <View style={styles.logo}>
+          <Mascot size={28} />
+        </View>
         <AppText
           role="heading"
           variant="title"
@@ -55,9 +58,11 @@ export function BandOverlap({
   children: ReactNode;
 }): ReactElement {
   const styles = useStyles();
+  // The offline banner separates the card from the band.
+  const isOnline = useIsOnline();
   return (
-    <View>
-      <View style={styles.bandExtension} />
+    <View style={!isOnline && styles.belowBanner}>
+      {isOnline && <View style={styles.bandExtension} />}
       <View style={[layoutStyles.column, styles.overlappingContent]}>
         {children}
       </View>
@@ -83,6 +88,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     right: 0,
     height: BAND_OVERLAP,
     backgroundColor: colors.band,
+  },
+  belowBanner: { paddingTop: spacing.md },
+  logo: {
+    padding: 5,
+    borderRadius: radius.control,
+    backgroundColor: illustrationColors.white,
   },
   overlappingContent: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 }));

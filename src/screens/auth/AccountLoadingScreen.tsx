@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { BrandHeader } from '../../components/common/BrandHeader';
 import { Button } from '../../components/common/Button';
 import { ErrorState } from '../../components/common/ErrorState';
-import { Mascot } from '../../components/common/Mascot';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Skeleton } from '../../components/common/Skeleton';
@@ -19,9 +18,7 @@ export function AccountLoadingScreen(): ReactElement {
   const { error, isError, refetch } = useGetUserQuery();
   return (
     <Screen
-      header={
-        <BrandHeader title={t('appName')} leading={<Mascot size={34} />} />
-      }
+      header={<BrandHeader title={t('appName')} />}
       footer={
         isError && (
           <Button

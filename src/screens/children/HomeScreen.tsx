@@ -8,7 +8,6 @@ import { Button } from '../../components/common/Button';
 import { ErrorState } from '../../components/common/ErrorState';
 import { IconButton } from '../../components/common/IconButton';
 import { layoutStyles } from '../../components/common/layoutStyles';
-import { Mascot } from '../../components/common/Mascot';
 import { MessageState } from '../../components/common/MessageState';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
@@ -43,7 +42,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       header={
         <BrandHeader
           title={t('common:appName')}
-          leading={<Mascot size={34} />}
+
           actions={
             <IconButton
               icon="cog-outline"
