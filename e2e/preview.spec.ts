@@ -1,4 +1,5 @@
-import { expect, test } from './fixtures';
+import { expect } from './fixtures';
+import { test } from './support/screeningFixtures';
 
 test('the controls beside the phone frame reach the app', async ({
   page,
@@ -40,4 +41,19 @@ test("the app follows the browser's offline state", async ({
   await context.setOffline(true);
 
   await expect(page.getByText('Offline', { exact: true })).toBeVisible();
+});
+
+test("the webcam's frames reach the analyzer", async ({
+  page,
+  phone,
+  guardian,
+  child,
+  flow,
+}) => {
+  await phone.launchApp(guardian, { cameraSource: 'webcam' });
+  const response = page.waitForResponse(/\/analyze$/, { timeout: 60_000 });
+
+  await flow.startTest(child.name);
+
+  expect(await (await response).json()).toMatchObject({ faceFound: false });
 });

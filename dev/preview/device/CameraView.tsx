@@ -9,16 +9,18 @@ import { getPreviewState, usePreviewState } from '../previewStore';
 import { drawRoom, FOCAL_LENGTH_PX, FRAME_SIZE } from '../room/drawRoom';
 
 const JPEG_QUALITY = 0.9;
+/** A browser reports no focal length. This ratio to the frame's long side is a 65° field of view. */
+const WEBCAM_FOCAL_LENGTH_RATIO = 0.785;
 
 function createCapturedFrame(
   bitmap: ImageBitmap,
-  focalLengthPx: number | null,
+  focalLengthPx: number,
 ): CapturedFrame {
   const { width, height } = bitmap;
   return {
     width,
     height,
-    focalLengthPx,
+    focalLengthPx: getPreviewState().hasFocalLength ? focalLengthPx : null,
     encodeJpeg(region = { x: 0, y: 0, width, height }) {
       const canvas = new OffscreenCanvas(region.width, region.height);
       canvas.getContext('2d')!.drawImage(bitmap, -region.x, -region.y);
@@ -50,7 +52,7 @@ function RoomCamera({ ref, isPreviewVisible, onError }: CameraViewProps) {
         await drawRoom(canvas, getPreviewState());
         return createCapturedFrame(
           await createImageBitmap(canvas),
-          getPreviewState().hasFocalLength ? FOCAL_LENGTH_PX : null,
+          FOCAL_LENGTH_PX,
         );
       },
     }),
@@ -67,7 +69,6 @@ function RoomCamera({ ref, isPreviewVisible, onError }: CameraViewProps) {
   );
 }
 
-/** A browser reports no focal length, so the app asks for a distance calibration. */
 function Webcam({ ref, isPreviewVisible, onError }: CameraViewProps) {
   const videoRef = useRef<HTMLVideoElement>(null);
   const reportError = useEffectEvent(onError);
@@ -94,7 +95,11 @@ function Webcam({ ref, isPreviewVisible, onError }: CameraViewProps) {
         const video = videoRef.current!;
         // Resolves once the stream has delivered its first frame.
         await video.play();
-        return createCapturedFrame(await createImageBitmap(video), null);
+        return createCapturedFrame(
+          await createImageBitmap(video),
+          Math.max(video.videoWidth, video.videoHeight) *
+            WEBCAM_FOCAL_LENGTH_RATIO,
+        );
       },
     }),
     [],
