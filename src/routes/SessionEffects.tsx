@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { GuardianEffects } from '../background/GuardianEffects';
+import { useAppointmentsSync } from '../background/useAppointmentsSync';
 import { useLiveEvents } from '../background/useLiveEvents';
 import { useNotificationSync } from '../background/useNotificationSync';
 import { useAppSelector, useUser } from '../shared/redux/hooks';
@@ -8,9 +9,10 @@ import { selectAccessLevel } from './accessLevel';
 
 /** Runs the background work of a session. */
 export function SessionEffects(): ReactElement | null {
-  useLiveEvents();
   const accessLevel = useAppSelector(selectAccessLevel);
   const userId = useUser()?.id;
+  useAppointmentsSync();
+  useLiveEvents();
   useNotificationSync();
   return accessLevel === 'guardian' ? <GuardianEffects key={userId} /> : null;
 }
