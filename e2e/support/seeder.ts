@@ -22,6 +22,7 @@ interface CompletedTestOptions {
   rightAcuity: number;
   leftAcuity: number;
   withGlasses?: boolean;
+  symptoms?: Schemas['Symptom'][];
   /** Create a child's tests oldest first, since warnings compare with the previous one. */
   daysAgo?: number;
 }

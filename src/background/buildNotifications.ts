@@ -6,7 +6,7 @@ import type { Child } from '../services/api/types';
 import type { ReminderNotification } from '../services/device/pushGateway';
 
 /** Android allows 50 pending notifications, and iOS 64. */
-export const MAX_NOTIFICATION_COUNT = 48;
+const MAX_NOTIFICATION_COUNT = 48;
 
 /** Returns the notifications for the nearest future reminders. `reminders` is soonest first. */
 export function buildNotifications(

@@ -13,7 +13,7 @@ export const reminders = {
   },
   prompt: {
     title: 'Don’t miss the next test',
-    message: 'We can remind you a week before it, and on the day.',
+    message: 'Get a reminder a week before and on the day.',
     confirm: 'Remind me',
   },
 } as const;

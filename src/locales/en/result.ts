@@ -39,9 +39,9 @@ export const result = {
   symptoms: {
     title: 'See an eye doctor about what you noticed',
     urgentTitle: 'See an eye doctor today or tomorrow',
-    advice: 'These signs need an examination, whatever the result.',
+    advice: 'These signs need an examination, whatever the result:',
     urgentAdvice:
-      'A white glow in the pupil can be a sign of a serious eye disease. Call a clinic now instead of waiting for a booking.',
+      'A white glow in the pupil can be a sign of a serious eye disease. Call a clinic now instead of waiting for a booking. You noticed:',
     findClinic: 'Find a clinic',
   },
   warning: {
@@ -54,8 +54,9 @@ export const result = {
   acuityLabel: '{{eye}}: {{acuity}}',
   belowLowestAcuity: 'below 0.1',
   expectedRange:
-    'Expected at age {{age}}: {{acuity}} or higher. The test goes up to 1.0.',
+    'Expected at age {{age}}: {{acuity}} or higher, with the eyes at most one level apart.',
   nextTest: 'Next test',
+  nextRoutineTest: 'Next routine test',
   distance: 'Measured distance',
   disclaimer:
     'This is a screening, not a diagnosis. If sight worsens suddenly or an eye hurts, get care the same day.',

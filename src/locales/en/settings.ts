@@ -50,14 +50,14 @@ export const settings = {
   privacySection: 'Privacy',
   export: {
     label: 'Save a copy of your data',
-    description: 'Children, tests and appointments in one file',
+    description: 'Children, tests and appointments',
     preparing: 'Preparing the file…',
   },
   deletion: {
     label: 'Request data deletion',
     heading: 'Delete your account and its data',
     message:
-      'Deletion usually takes a day, and never more than 30. We’ll e-mail {{email}} when it’s done.',
+      'Deletion usually takes a day, and at most 30 days. We’ll e-mail {{email}} when it’s done.',
     consequencesTitle: 'What happens',
     consequences: {
       data: 'Your children’s profiles, tests and photos are deleted.',

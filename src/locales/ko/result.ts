@@ -51,8 +51,9 @@ export const result: Translation<typeof english> = {
   acuityLabel: '{{eye}}: {{acuity}}',
   belowLowestAcuity: '0.1 미만',
   expectedRange:
-    '만 {{age}}세 정상 범위는 {{acuity}} 이상이에요. 1.0까지 측정해요.',
+    '만 {{age}}세는 두 눈 모두 {{acuity}} 이상이고 차이가 1단계 이하일 때 정상이에요.',
   nextTest: '다음 검사',
+  nextRoutineTest: '다음 정기 검사',
   distance: '측정 거리',
   disclaimer:
     '이 결과는 선별 검사이며 진단이 아니에요. 갑자기 잘 안 보이거나 눈이 아프면 그날 바로 진료를 받으세요.',

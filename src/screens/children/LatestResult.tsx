@@ -30,6 +30,7 @@ export function LatestResult({
   const { outcome, rightAcuity, leftAcuity } = test;
   return (
     <Touchable
+      testID="latest-result"
       onPress={() => navigation.navigate('Result', { testId: test.id })}
       style={styles.result}
     >

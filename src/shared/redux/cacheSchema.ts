@@ -30,7 +30,7 @@ const userSchema = z.object({
   createdAt: instant,
 });
 
-export const completedTestSchema = z.object({
+const completedTestSchema = z.object({
   id: z.string(),
   childId: z.string(),
   status: z.literal('completed'),

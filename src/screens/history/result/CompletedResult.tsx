@@ -51,6 +51,10 @@ export function CompletedResult({
   const needsLocalDoctor =
     !isInKorea && (!isNormal || test.symptoms.length > 0);
 
+  function openReport(): void {
+    setIsReportOpen(true);
+  }
+
   function openHospitalList(): void {
     navigation.navigate('HospitalList', { testId: test.id });
   }
@@ -64,7 +68,7 @@ export function CompletedResult({
             <IconButton
               icon="share-variant-outline"
               label={t('report.share')}
-              onPress={() => setIsReportOpen(true)}
+              onPress={openReport}
             />
           }
         />
@@ -79,8 +83,18 @@ export function CompletedResult({
               style={layoutStyles.grow}
             />
           )}
+          {needsLocalDoctor && (
+            <Button
+              icon="share-variant-outline"
+              label={t('report.share')}
+              onPress={openReport}
+              style={layoutStyles.grow}
+            />
+          )}
           <Button
-            variant={isSpecialistOffered ? 'outline' : 'primary'}
+            variant={
+              isSpecialistOffered || needsLocalDoctor ? 'outline' : 'primary'
+            }
             label={t('common:done')}
             onPress={() => navigation.dispatch(StackActions.popToTop())}
             style={layoutStyles.grow}
@@ -133,7 +147,7 @@ export function CompletedResult({
         <DetailsCard
           test={test}
           nextDueDate={newerTest ? null : child.nextDueDate}
-          onShareReport={() => setIsReportOpen(true)}
+          onShareReport={openReport}
         />
         <ReminderPrompt />
       </ScrollContent>

@@ -10,6 +10,7 @@ import { LinkRow } from '../../../components/common/LinkRow';
 import { formatDate } from '../../../locales/formats';
 import type { CompletedTest } from '../../../services/api/completedTest';
 import { spacing } from '../../../styles/tokens';
+import { interpretTest } from './interpretation';
 
 interface DetailsCardProps {
   test: CompletedTest;
@@ -37,7 +38,12 @@ export function DetailsCard({
         {nextDueDate !== null && (
           <DetailRow
             icon="calendar-clock-outline"
-            label={t('nextTest')}
+            // The due date must not read as the date of the advised retest.
+            label={t(
+              interpretTest(test).isRetestOffered
+                ? 'nextRoutineTest'
+                : 'nextTest',
+            )}
             value={formatDate(nextDueDate)}
           />
         )}

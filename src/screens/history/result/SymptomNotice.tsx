@@ -23,8 +23,8 @@ export function SymptomNotice({
   const isUrgent = symptoms.includes('whitePupil');
   const tone = isUrgent ? 'danger' : 'caution';
   const lines = [
-    ...symptoms.map(symptom => `• ${t(`screening:symptoms.${symptom}`)}`),
     t(isUrgent ? 'symptoms.urgentAdvice' : 'symptoms.advice'),
+    ...symptoms.map(symptom => `• ${t(`screening:symptoms.${symptom}`)}`),
   ];
   return (
     <Notice

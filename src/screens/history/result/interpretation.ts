@@ -46,7 +46,7 @@ function getHeadline(test: CompletedTest): Interpretation['headline'] {
 export function interpretTest(test: CompletedTest): Interpretation {
   const headline = getHeadline(test);
   const reasons = getReasons(test);
-  const isGapOnly = reasons.length === 1 && reasons[0] === 'gap';
+  const isGapOnly = reasons.join() === 'gap' && test.symptoms.length === 0;
   return {
     headline,
     reasons,

@@ -5,14 +5,14 @@ import { Blur, Canvas, Group, Paint } from 'react-native-skia';
 import { radius } from '../../../styles/tokens';
 import { Classroom, CLASSROOM_HEIGHT, CLASSROOM_WIDTH } from './Classroom';
 
-/** Drawing units per arcminute. The smallest chalk letters fade out at an acuity of about 0.5. */
+/** In drawing units. It is illustrative, since the viewing distance is unknown. */
 const SIGMA_PER_ARCMINUTE = 0.9;
 
 /**
  * An eye resolves 1/acuity arcminutes. Gaussian blurs add in quadrature, so the
  * one arcminute of the viewer's own eye is subtracted that way.
  */
-export function getBlurSigma(acuity: number): number {
+function getBlurSigma(acuity: number): number {
   return SIGMA_PER_ARCMINUTE * Math.sqrt(1 / acuity ** 2 - 1);
 }
 

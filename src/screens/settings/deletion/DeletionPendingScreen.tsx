@@ -19,7 +19,7 @@ const MAX_DELETION_DAYS = 30;
 /** Once the deletion is done, the server refuses the session, which signs the user out. */
 export function DeletionPendingScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'auth']);
-  const email = useUser()?.email;
+  const email = useUser()?.email ?? '';
   const { data, refetch } = useGetDeletionQuery();
   const { isSigningOut, startSignOut } = useSignOut();
   return (

@@ -33,6 +33,7 @@ const SEPARATOR_PATTERN = /[\s,.·'’‐–—-]+/;
 /** The "시" or "-si" of a city that is followed by its ward. */
 const CITY_SUFFIX_PATTERN = /(시|-si) /;
 const UNIT_SUFFIX_PATTERN = /([시군구]|-(si|gun|gu))$/;
+const UNIT_TERMS = ['si', 'gun', 'gu', 'do'];
 
 /** The forms in which a district can be typed. */
 interface SearchKeys {
@@ -98,11 +99,14 @@ function rankMatch(
     return 2;
   }
   // Terms in another order, as in "Mapo-gu, Seoul".
-  const words = terms.filter(term => !['si', 'gun', 'gu', 'do'].includes(term));
+  const words = terms.filter(term => !UNIT_TERMS.includes(term));
   const hasEveryWord =
     words.length > 0 &&
     words.every(word => keys.some(key => key.startsWith(word)));
-  return hasEveryWord ? 3 : null;
+  if (!hasEveryWord) {
+    return null;
+  }
+  return words.some(word => names.includes(word)) ? 3 : 4;
 }
 
 /** Returns a search function whose results are best first. An empty query matches every district. */

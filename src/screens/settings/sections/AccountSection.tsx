@@ -26,7 +26,11 @@ export function AccountSection({ user }: { user: User }): ReactElement {
           <RowLabel
             icon="account-outline"
             label={user.email}
-            description={t(`role.${user.role}`, { clinic: user.clinic?.name })}
+            description={
+              user.clinic
+                ? t('role.coordinator', { clinic: user.clinic.name })
+                : t('role.guardian')
+            }
           />
         </View>
         <Divider />
