@@ -140,7 +140,6 @@ test('the longest test uploads less than 5 MB', async ({
   const uploadBytes = await page.evaluate(() =>
     Number(sessionStorage.uploadBytes),
   );
-  console.log(`Uploaded ${uploadBytes} bytes.`);
   expect(uploadBytes).toBeLessThan(MAX_UPLOAD_BYTES);
 });
 

@@ -2,7 +2,7 @@ import type { Rectangle, Size } from './geometry';
 
 const CROP_TO_FACE_RATIO = 3;
 /** A face wider than this share of the frame is the guardian's, beside the phone. */
-const MAX_TRACKED_FACE_WIDTH_RATIO = 0.16;
+const MAX_TRACKED_FACE_WIDTH_RATIO = 0.12;
 /** Crops between two whole frames. Only a whole frame can show a second face. */
 const MAX_CONSECUTIVE_CROP_COUNT = 20;
 

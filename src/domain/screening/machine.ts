@@ -5,7 +5,7 @@ import {
   expireObservation,
   getCoverFault,
   GREEN_DURATION_MS,
-  hasDrifted,
+  getPersistentFault,
   isObservationStale,
   isPositionVerified,
   isReadyToStart,
@@ -76,8 +76,9 @@ function applyDeadlines(state: ScreeningState, now: number): ScreeningState {
   }
   const check = expireObservation(state.check, now);
   const current = check === state.check ? state : { ...state, check };
-  return isStageRunning(current) && hasDrifted(check, now)
-    ? pauseTest(current, check.status, now)
+  const fault = getPersistentFault(check, now);
+  return isStageRunning(current) && fault !== null
+    ? pauseTest(current, fault, now)
     : current;
 }
 

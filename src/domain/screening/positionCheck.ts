@@ -28,9 +28,7 @@ export interface Observation {
   isUnderexposed: boolean;
 }
 
-export type PositionStatus =
-  | 'waiting'
-  | 'green'
+export type PositionFault =
   | 'tooClose'
   | 'tooFar'
   | 'noFace'
@@ -39,6 +37,8 @@ export type PositionStatus =
   | 'noCover'
   | 'unclear'
   | 'stale';
+
+export type PositionStatus = 'waiting' | 'green' | PositionFault;
 
 export interface PositionCheck {
   /** Frames captured before this time belong to an earlier check. */
@@ -149,14 +149,19 @@ export function isReadyToStart(check: PositionCheck, now: number): boolean {
   );
 }
 
-export function hasDrifted(check: PositionCheck, now: number): boolean {
-  return (
-    check.status !== 'green' &&
-    check.unverifiedSince !== null &&
-    now - check.unverifiedSince > DRIFT_TOLERANCE_MS &&
-    (check.status === 'stale' ||
-      check.unverifiedFrameCount >= MIN_AGREEING_FRAME_COUNT)
-  );
+/** Returns the fault that has lasted more than 3 s, if any. */
+export function getPersistentFault(
+  { status, unverifiedSince, unverifiedFrameCount }: PositionCheck,
+  now: number,
+): PositionFault | null {
+  if (status === 'green' || status === 'waiting' || unverifiedSince === null) {
+    return null;
+  }
+  const isCorroborated =
+    status === 'stale' || unverifiedFrameCount >= MIN_AGREEING_FRAME_COUNT;
+  return isCorroborated && now - unverifiedSince > DRIFT_TOLERANCE_MS
+    ? status
+    : null;
 }
 
 /** The eye that is not under test must be the covered one. */

@@ -3,7 +3,7 @@ import {
   createPositionCheck,
   type Observation,
   type PositionCheck,
-  type PositionStatus,
+  type PositionFault,
 } from './positionCheck';
 import {
   type Answer,
@@ -28,7 +28,7 @@ export type ScreeningPhase =
 export type Interruption =
   'background' | 'offline' | 'cameraError' | 'analyzerFailure';
 
-export type PauseReason = Interruption | PositionStatus;
+export type PauseReason = Interruption | PositionFault;
 export type AbandonReason = 'exit' | 'pauseTimeout' | 'closedByServer';
 
 export interface ScreeningState {

@@ -3,7 +3,7 @@ export const calibration = {
     title: 'Screen size',
     reference: { card: 'Bank card', ruler: 'Ruler' },
     instruction: {
-      card: 'Lay a bank card sideways on the screen. Resize the shape until its top and bottom edges match the card’s.',
+      card: 'Lay a bank card sideways over the right half of the shape. Resize until the top and bottom edges match.',
       ruler:
         'Lay a ruler along the scale. Resize it until 0 and 5 match the ruler’s 0 and 5 cm.',
     },

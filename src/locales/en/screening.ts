@@ -31,7 +31,7 @@ export const screening = {
     option: { withGlasses: 'Glasses on', withoutGlasses: 'No glasses' },
     cover: 'An eye cover is ready',
     coverAdvice: 'A patch, a big spoon or a flat palm',
-    incomplete: 'Tick all three checks to continue',
+    incomplete: 'First tick light, eye cover and glasses',
   },
   symptoms: {
     title: 'Have you noticed any of these?',
@@ -111,7 +111,15 @@ export const screening = {
   position: {
     title: { R: 'Right eye first', L: 'Now the left eye' },
     paused: 'Paused',
-    pauseNote: 'Paused. Continue within 2 minutes.',
+    pauseNote:
+      'Continue within 2 minutes. The last answers may be asked again.',
+    pauseCause: {
+      distance: 'Paused because the distance changed',
+      cover: 'Paused because the eye cover moved',
+      face: 'Paused because your child wasn’t clearly in view',
+      connection: 'Paused because of the connection',
+      device: 'Paused because the phone was interrupted',
+    },
     gauge: 'Distance: {{distance}} metres. It must be 2.8 to 3.2 metres.',
     gaugeEmpty: 'Distance not measured yet. It must be 2.8 to 3.2 metres.',
     countdown: 'Starting in {{seconds}}…',
@@ -161,7 +169,7 @@ export const screening = {
       message: 'Close any other app or call that uses the camera.',
     },
     analyzerFailure: {
-      title: 'We can’t check the camera picture',
+      title: 'The check isn’t working',
       message: 'The service isn’t answering. Your progress is kept.',
     },
   },

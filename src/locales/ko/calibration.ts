@@ -6,7 +6,7 @@ export const calibration: Translation<typeof english> = {
     title: '화면 크기 맞추기',
     reference: { card: '카드', ruler: '자' },
     instruction: {
-      card: '신용카드를 가로로 화면에 대고, 그림의 위아래 끝이 카드와 맞도록 크기를 조절해 주세요.',
+      card: '신용카드를 그림의 오른쪽 절반에 가로로 대고, 위아래 끝이 맞도록 크기를 조절해 주세요.',
       ruler:
         '자를 눈금 옆에 대고, 0과 5가 자의 0 cm, 5 cm와 맞도록 조절해 주세요.',
     },

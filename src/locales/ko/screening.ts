@@ -33,7 +33,7 @@ export const screening: Translation<typeof english> = {
     option: { withGlasses: '안경 착용', withoutGlasses: '안경 없이' },
     cover: '눈가리개를 준비했어요',
     coverAdvice: '안대, 큰 숟가락, 손바닥 모두 좋아요',
-    incomplete: '세 가지를 모두 확인하면 시작할 수 있어요',
+    incomplete: '조명, 눈가리개, 안경을 먼저 확인해 주세요',
   },
   symptoms: {
     title: '이런 모습을 본 적이 있나요?',
@@ -112,7 +112,14 @@ export const screening: Translation<typeof english> = {
   position: {
     title: { R: '오른쪽 눈 먼저', L: '이번엔 왼쪽 눈' },
     paused: '잠시 멈춤',
-    pauseNote: '잠시 멈췄어요. 2분 안에 이어서 해 주세요.',
+    pauseNote: '2분 안에 이어서 해 주세요. 마지막 답은 다시 물을 수 있어요.',
+    pauseCause: {
+      distance: '거리가 달라져서 멈췄어요',
+      cover: '눈가리개가 움직여서 멈췄어요',
+      face: '아이가 잘 보이지 않아서 멈췄어요',
+      connection: '연결 문제로 멈췄어요',
+      device: '휴대폰에서 다른 작업이 끼어들어 멈췄어요',
+    },
     gauge: '거리 {{distance}}미터. 2.8에서 3.2미터 사이여야 해요.',
     gaugeEmpty: '아직 거리를 재지 못했어요. 2.8에서 3.2미터 사이여야 해요.',
     countdown: '{{seconds}}초 뒤에 시작해요',
@@ -153,7 +160,7 @@ export const screening: Translation<typeof english> = {
       message: '카메라를 쓰는 다른 앱이나 통화를 끝내 주세요.',
     },
     analyzerFailure: {
-      title: '카메라 화면을 확인할 수 없어요',
+      title: '확인할 수 없어요',
       message: '서버가 응답하지 않아요. 진행한 내용은 그대로 있어요.',
     },
   },

@@ -11,6 +11,7 @@ import {
 } from '../../domain/distanceCalibration';
 import { MAX_CONSECUTIVE_FAILURE_COUNT } from '../../domain/screening/machine';
 import { computeMedian } from '../../domain/statistics';
+import { useIsForeground } from '../../hooks/useIsForeground';
 import {
   type FrameAnalysis,
   useAnalyzeCalibrationFrameMutation,
@@ -25,7 +26,6 @@ import type { AnalyzedFrame } from '../screening/camera/frameLoop';
 import { getPromptKey } from '../screening/camera/prompts';
 import { useFrameLoop } from '../screening/camera/useFrameLoop';
 import { ProgressDots } from '../screening/components/ProgressDots';
-import { useIsForeground } from '../screening/useIsForeground';
 import { useKeepAwake } from '../screening/useKeepAwake';
 
 type Failure = 'analyzerFailure' | 'cameraError';

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/common/AppText';
 import { layoutStyles } from '../../../components/common/layoutStyles';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { createThemedStyles } from '../../../styles/theme';
+import { createThemedStyles, useTheme } from '../../../styles/theme';
 import { radius, spacing } from '../../../styles/tokens';
 import { useSpokenGuidance } from '../useSpokenGuidance';
 
@@ -15,6 +15,8 @@ interface CameraPanelProps {
   hint: string;
   /** Replaces `title` in spoken guidance. Null speaks nothing. */
   speech?: string | null;
+  /** Turns the title green. */
+  isReady?: boolean;
   /** Shown beside the title. */
   readout?: ReactNode;
   children?: ReactNode;
@@ -25,9 +27,11 @@ export function CameraPanel({
   title,
   hint,
   speech = title,
+  isReady = false,
   readout,
   children,
 }: CameraPanelProps): ReactElement {
+  const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useAnnouncement(title);
@@ -40,6 +44,7 @@ export function CameraPanel({
             <AppText
               role="heading"
               variant="headline"
+              color={isReady ? colors.success.foreground : undefined}
               maxFontSizeMultiplier={1.3}
             >
               {title}

@@ -1,4 +1,10 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useMemo,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -42,20 +48,25 @@ export function CameraViewport({
   const [size, setSize] = useState<Size | null>(null);
   const box =
     face && size && convertToPreviewBox(face.box, face.frameSize, size);
+  // Each answer renders this component, and must not render the native camera.
+  const cameraView = useMemo(
+    () => (
+      <CameraView
+        ref={cameraRef}
+        isActive={isActive}
+        isPreviewVisible={isVisible}
+        onError={onError}
+        style={StyleSheet.absoluteFill}
+      />
+    ),
+    [CameraView, cameraRef, isActive, isVisible, onError],
+  );
   return (
     <View
       style={isVisible ? styles.visible : styles.hidden}
       onLayout={event => setSize(event.nativeEvent.layout)}
     >
-      {!hasFailed && (
-        <CameraView
-          ref={cameraRef}
-          isActive={isActive}
-          isPreviewVisible={isVisible}
-          onError={onError}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {!hasFailed && cameraView}
       {isVisible && box && (
         <View
           style={[

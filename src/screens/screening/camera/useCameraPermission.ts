@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
+import { useIsForeground } from '../../../hooks/useIsForeground';
 import { useDevice } from '../../../services/device/DeviceContext';
-import { useIsForeground } from '../useIsForeground';
 
 interface CameraPermissionControls {
   isDenied: boolean;

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 
 import {
   computeDistanceM,
@@ -27,13 +27,16 @@ export function useScreeningCamera(
   const { crashReporter } = useDevice();
   const isPhotoStored = useRef(false);
 
-  function handleCameraError(error: unknown): void {
-    crashReporter.recordError(error);
-    machine.sendEvent({
-      type: 'interruptionStarted',
-      interruption: 'cameraError',
-    });
-  }
+  const handleCameraError = useCallback(
+    (error: unknown) => {
+      crashReporter.recordError(error);
+      machine.sendEvent({
+        type: 'interruptionStarted',
+        interruption: 'cameraError',
+      });
+    },
+    [crashReporter, machine],
+  );
 
   async function storePhoto({
     frame,

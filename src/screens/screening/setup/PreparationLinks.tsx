@@ -38,7 +38,7 @@ export function PreparationLinks({
       />
       <Divider />
       <LinkRow
-        icon="hand-pointing-up"
+        icon="play-circle-outline"
         label={t('preparation.practice')}
         description={t('preparation.practiceDescription')}
         onPress={() => navigation.navigate('Practice', { childId })}

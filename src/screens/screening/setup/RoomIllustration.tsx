@@ -33,7 +33,10 @@ export function RoomIllustration({ step }: { step: RoomStep }): ReactElement {
         <RoomDrawing />
       </Layer>
       <Layer isInPosition>
-        <SightLineDrawing />
+        <SightLineDrawing endX={140} />
+      </Layer>
+      <Layer isInPosition={isChildInPosition}>
+        <SightLineDrawing endX={248} />
       </Layer>
       <Layer isInPosition startYPercent={-22}>
         <PhoneDrawing />

@@ -95,7 +95,7 @@ export function SetupFooter({
           isCompact
           label={t('preparation.practiceFirst')}
           variant="tinted"
-          icon="hand-pointing-up"
+          icon="play-circle-outline"
           isDisabled={start.isStarting}
           onPress={() => navigation.navigate('Practice', { childId })}
         />

@@ -79,12 +79,12 @@ export function PhoneDrawing(): ReactElement {
   );
 }
 
-export function SightLineDrawing(): ReactElement {
+export function SightLineDrawing({ endX }: { endX: number }): ReactElement {
   return (
     <Line
       x1={110}
       y1={79}
-      x2={248}
+      x2={endX}
       y2={79}
       stroke={palette.teal}
       strokeWidth={2}

@@ -16,6 +16,7 @@ import { radius, spacing } from '../../../styles/tokens';
 import { CameraPanel } from '../camera/CameraPanel';
 import { getPromptKey } from '../camera/prompts';
 import { DistanceGauge } from './DistanceGauge';
+import { PauseNotice } from './PauseNotice';
 
 /** The guidance of Distance and Eye Check. */
 export function PositionPanel({
@@ -29,6 +30,7 @@ export function PositionPanel({
   return (
     <CameraPanel
       title={t(`prompt.${promptKey}.title`)}
+      isReady={check.status === 'green'}
       hint={
         countdownSeconds === null
           ? t(`prompt.${promptKey}.hint`)
@@ -54,13 +56,7 @@ export function PositionPanel({
           message={t('position.underexposedNote')}
         />
       )}
-      {pause && (
-        <Notice
-          tone="warning"
-          icon="pause-circle-outline"
-          message={t('position.pauseNote')}
-        />
-      )}
+      {pause && <PauseNotice reason={pause.reason} />}
     </CameraPanel>
   );
 }
