@@ -1905,6 +1905,7 @@ components:
         provinceKo:
           type: string
           readOnly: true
+          title: Province
         provinceEn:
           type: string
           readOnly: true
@@ -2511,6 +2512,7 @@ components:
           - string
           - 'null'
           minLength: 1
+          description: A district code.
         language:
           $ref: '#/components/schemas/Language'
         timeZone:

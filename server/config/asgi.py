@@ -1,4 +1,6 @@
+import gc
 import os
+from importlib import import_module
 
 from channels.routing import ProtocolTypeRouter
 from django.conf import settings
@@ -22,3 +24,8 @@ application = ProtocolTypeRouter(
         "websocket": websocket_router,
     }
 )
+
+# A full garbage collection scans every imported object, and stalls all requests for about 80 ms.
+# Importing the views now and freezing the result leaves it only the objects of requests.
+import_module(settings.ROOT_URLCONF)
+gc.freeze()

@@ -1,6 +1,7 @@
 """With a dependency down, the response is clear and nothing is lost or doubled."""
 
 import re
+import socket
 from uuid import uuid4
 
 import pytest
@@ -32,9 +33,12 @@ def stop_redis(settings, closed_port):
     settings.CACHES = {
         "default": {"BACKEND": "django.core.cache.backends.redis.RedisCache", "LOCATION": url}
     }
-    settings.CHANNEL_LAYERS = {
-        "default": {"BACKEND": "channels_redis.core.RedisChannelLayer", "CONFIG": {"hosts": [url]}}
-    }
+    settings.CHANNEL_LAYERS = build_channel_layers(closed_port)
+
+
+def build_channel_layers(port):
+    config = {"hosts": [{"address": f"redis://127.0.0.1:{port}", "socket_timeout": None}]}
+    return {"default": {"BACKEND": "channels_redis.core.RedisChannelLayer", "CONFIG": config}}
 
 
 def use_smtp_server(settings, port):
@@ -100,6 +104,14 @@ class TestRedisDown:
     def test_sign_out_ends_access(self, guardian_client):
         assert guardian_client.post("/auth/sign-out").status_code == 204
         assert guardian_client.get("/me").status_code == 401
+
+
+def test_unresponsive_redis_does_not_block_a_request(guardian_client, settings, monkeypatch):
+    monkeypatch.setattr("chorong.common.after_commit.PUBLISH_TIMEOUT_SECONDS", 0.05)
+    with socket.create_server(("127.0.0.1", 0)) as silent_server:
+        settings.CHANNEL_LAYERS = build_channel_layers(silent_server.getsockname()[1])
+
+        assert guardian_client.post("/auth/sign-out").status_code == 204
 
 
 class TestSmtp:

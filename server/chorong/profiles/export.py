@@ -3,8 +3,11 @@
 from base64 import b64encode
 from typing import Any
 
-from django.db.models import Prefetch
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import OuterRef, Prefetch
+from django.db.models.functions import JSONObject
 from django.utils import timezone
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from chorong.accounts.models import Consent, User
@@ -13,7 +16,7 @@ from chorong.children.models import Reminder
 from chorong.profiles.serializers import ChildSerializer, ReminderSerializer, UserSerializer
 from chorong.profiles.services import get_children_with_latest_test
 from chorong.screenings.frames import read_frame_file
-from chorong.screenings.models import EyeCheckFrame
+from chorong.screenings.models import EyeCheckFrame, Trial
 from chorong.screenings.serializers import (
     EyeCheckFrameSerializer,
     TrialSerializer,
@@ -43,13 +46,17 @@ class ExportedFrameSerializer(EyeCheckFrameSerializer):
 
 
 class ExportedTestSerializer(VisionTestSerializer):
-    trials = TrialSerializer(many=True, read_only=True)
+    trials = serializers.SerializerMethodField()
     frames = ExportedFrameSerializer(many=True, read_only=True)
 
     class Meta:
         model = VisionTestSerializer.Meta.model
         fields = (*VisionTestSerializer.Meta.fields, "trials", "frames")
         read_only_fields = fields
+
+    @extend_schema_field(TrialSerializer(many=True))
+    def get_trials(self, test: Any) -> Any:
+        return test.trial_rows
 
 
 class AccountExportSerializer(serializers.Serializer[Any]):
@@ -63,8 +70,14 @@ class AccountExportSerializer(serializers.Serializer[Any]):
 
 
 def export_account(*, guardian: User) -> dict[str, Any]:
-    tests = get_guardian_tests(guardian).prefetch_related(
-        "trials", Prefetch("frames", EyeCheckFrame.objects.filter_available())
+    # PostgreSQL builds the trials' JSON: a test has up to 100, and model instances are slow.
+    trial_rows = Trial.objects.filter(test=OuterRef("id")).values(
+        json=JSONObject(**{name: name for name in TrialSerializer.Meta.fields})
+    )
+    tests = (
+        get_guardian_tests(guardian)
+        .annotate(trial_rows=ArraySubquery(trial_rows.order_by("sequence_number")))
+        .prefetch_related(Prefetch("frames", EyeCheckFrame.objects.filter_available()))
     )
     account = {
         "exported_at": timezone.now(),

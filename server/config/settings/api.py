@@ -10,7 +10,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["chorong.accounts.authentication.BearerAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["chorong.common.permissions.IsActiveAccount"],
     "DEFAULT_PARSER_CLASSES": ["chorong.common.parsers.JsonParser"],
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["chorong.common.renderers.JsonRenderer"],
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "chorong.common.parsers.FirstRendererNegotiation",
     "DEFAULT_PAGINATION_CLASS": "chorong.common.pagination.Pagination",
     "DEFAULT_METADATA_CLASS": None,

@@ -19,7 +19,7 @@ PLOT_INSET = 10
 LABEL_SIZE = 7.5
 # With more tests than this, markers would hide the lines.
 MAX_MARKER_COUNT = 30
-DASH_PATTERNS = {Eye.RIGHT: None, Eye.LEFT: [3, 2]}
+DASH_PATTERNS: dict[Eye, list[int]] = {Eye.RIGHT: [], Eye.LEFT: [3, 2]}
 REFERRAL_RANGE_COLOR = theme.OUTCOME_BACKGROUNDS[Outcome.REFER]
 
 TABLE_COLUMN_WIDTHS: list[float] = [69, 40, 34, 54, 54]
