@@ -1,15 +1,20 @@
 import asyncio
 import json
+import logging
 from enum import IntEnum
 from typing import Any
 
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
+from django.db import OperationalError
+from redis import RedisError
 from rest_framework import serializers
 from rest_framework.exceptions import AuthenticationFailed
 
 from chorong.accounts.sessions import authenticate_access_token, get_session_group
 from chorong.events.publishing import get_clinic_group, get_user_group
+
+logger = logging.getLogger(__name__)
 
 AUTHENTICATION_TIMEOUT_SECONDS = 5.0
 # Below the channel layer's group expiry of one day, after which no revocation would arrive.
@@ -19,6 +24,7 @@ MAX_MESSAGE_LENGTH = 2048
 
 class CloseCode(IntEnum):
     NORMAL = 1000
+    SERVICE_UNAVAILABLE = 1011
     PROTOCOL_ERROR = 4400
     TOKEN_REFUSED = 4401
     SESSION_ENDED = 4403
@@ -53,6 +59,16 @@ class EventsConsumer(AsyncWebsocketConsumer):
         self.groups: list[str] = []
         self.close_timer: asyncio.Task[None] | None = None
 
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        try:
+            await super().__call__(scope, receive, send)
+        except (RedisError, OperationalError):
+            # Events would be lost from here on, so the client must reconnect and refetch.
+            logger.warning("Closing a WebSocket because Redis or PostgreSQL is unavailable.")
+            await self.close(CloseCode.SERVICE_UNAVAILABLE)
+        finally:
+            self.cancel_close_timer()
+
     async def connect(self) -> None:
         await self.accept()
         self.schedule_close(AUTHENTICATION_TIMEOUT_SECONDS, CloseCode.PROTOCOL_ERROR)
@@ -82,9 +98,6 @@ class EventsConsumer(AsyncWebsocketConsumer):
         )
         self.schedule_close(MAX_CONNECTION_SECONDS, CloseCode.NORMAL)
         await self.send(json.dumps({"type": "ready"}))
-
-    async def disconnect(self, code: int) -> None:
-        self.cancel_close_timer()
 
     async def forward_event(self, message: dict[str, Any]) -> None:
         await self.send(json.dumps(message["event"]))

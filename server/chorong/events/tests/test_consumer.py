@@ -1,8 +1,10 @@
 from contextlib import asynccontextmanager
+from unittest import mock
 
 import pytest
 from channels.db import database_sync_to_async
 from channels.testing import WebsocketCommunicator
+from redis import RedisError
 from rest_framework.test import APIClient
 
 from chorong.accounts.sessions import create_session
@@ -175,6 +177,15 @@ async def test_socket_is_closed_at_its_maximum_age(monkeypatch, guardian):
     monkeypatch.setattr(consumers, "MAX_CONNECTION_SECONDS", 0)
     async with open_authenticated_socket(await create_access_token(guardian)) as socket:
         assert await receive_close_code(socket) == CloseCode.NORMAL
+
+
+async def test_redis_outage_closes_the_socket(guardian):
+    access_token = await create_access_token(guardian)
+    with mock.patch("channels.layers.InMemoryChannelLayer.group_add", side_effect=RedisError):
+        async with open_socket() as socket:
+            await socket.send_json_to({"type": "authenticate", "accessToken": access_token})
+
+            assert await receive_close_code(socket) == CloseCode.SERVICE_UNAVAILABLE
 
 
 async def test_unknown_path_is_refused():
