@@ -51,7 +51,8 @@ class ClinicAdmin(UndeletableAdmin):
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Clinic]:
         coordinator_count = Count("coordinators", filter=Q(coordinators__is_active=True))
-        return super().get_queryset(request).annotate(coordinator_count=coordinator_count)
+        clinics: QuerySet[Clinic] = super().get_queryset(request)
+        return clinics.annotate(coordinator_count=coordinator_count)
 
     @admin.display(description="specialties")
     def format_specialties(self, clinic: Clinic) -> str:
@@ -108,10 +109,8 @@ class CoordinatorAdmin(UndeletableAdmin):
             self.log_change(request, coordinator, "Revoked access.")
         self.message_user(request, f"Revoked coordinators: {len(coordinators)}.")
 
-        unstaffed_clinics = Clinic.objects.filter(
-            id__in=[coordinator.clinic_id for coordinator in coordinators], active=True
-        ).exclude(coordinators__is_active=True)
-        for clinic in unstaffed_clinics:
+        clinics = Clinic.objects.filter(coordinators__in=coordinators, active=True).distinct()
+        for clinic in clinics.exclude(coordinators__is_active=True):
             self.message_user(
                 request,
                 f"{clinic} has no coordinator left to answer requests. Invite one, or deactivate "

@@ -32,6 +32,9 @@ class ClinicForm(forms.ModelForm):  # type: ignore[type-arg]
 
 
 class CoordinatorForm(forms.ModelForm):  # type: ignore[type-arg]
+    class Meta:
+        help_texts = {"email": "The invitation and the sign-in codes go to this address."}
+
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
         self.instance.role = Role.COORDINATOR

@@ -21,3 +21,15 @@ html[data-theme='light']:root {
 html[data-theme='dark']:root {
   color-scheme: dark;
 }
+
+#result_list .field-phone,
+#result_list .field-format_coordinator_links,
+#result_list .field-format_time,
+#id_specialties label {
+  width: auto;
+  white-space: nowrap;
+}
+
+#id_address {
+  width: min(40em, 100%);
+}
