@@ -4,9 +4,12 @@ Distance is the only ranking criterion: Korea's Medical Service Act forbids paid
 """
 
 import math
+from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from django.db.models import F, Prefetch, QuerySet
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import F, OuterRef, QuerySet
 from django.db.models.expressions import Combinable
 from django.db.models.functions import ASin, Cos, Power, Radians, Sin, Sqrt
 from django.shortcuts import get_object_or_404
@@ -42,7 +45,7 @@ def get_visible_clinics(user: User) -> QuerySet[Clinic]:
 def search_clinics(
     *, guardian: User, test_id: UUID | None = None, pediatric: bool | None = None
 ) -> QuerySet[Clinic]:
-    """Return active clinics, nearest first, each with `distance_km` and `next_slots`.
+    """Return active clinics, nearest first, each with `distance_km` and `next_slot_ids`.
 
     When `pediatric` is None, a Refer result selects pediatric clinics and any other selects all.
     """
@@ -60,13 +63,25 @@ def search_clinics(
 
     if pediatric is not None:
         clinics = clinics.filter(pediatric=pediatric)
-    next_slots = Slot.objects.filter_bookable(timezone.now()).order_by("starts_at")
+    distance_km = _build_central_angle(guardian.district) * EARTH_RADIUS_KM
+    bookable_slots = Slot.objects.filter(clinic=OuterRef("id")).filter_bookable(timezone.now())
+    next_slot_ids = bookable_slots.order_by("starts_at").values("id")[:NEXT_SLOT_COUNT]
     return (
-        clinics.annotate(distance_km=_build_central_angle(guardian.district) * EARTH_RADIUS_KM)
+        clinics.annotate(distance_km=distance_km, next_slot_ids=ArraySubquery(next_slot_ids))
         .order_by("distance_km", "id")
         .select_related("district")
-        .prefetch_related(Prefetch("slots", next_slots[:NEXT_SLOT_COUNT], to_attr="next_slots"))
     )
+
+
+def attach_next_slots(clinics: Sequence[Any]) -> None:
+    """Set `next_slots` on a page of search_clinics().
+
+    A sliced Prefetch would number every free slot of these clinics to keep six of each.
+    """
+    slots = Slot.objects.in_bulk([slot_id for row in clinics for slot_id in row.next_slot_ids])
+    for clinic in clinics:
+        # A coordinator can delete a slot between the two queries.
+        clinic.next_slots = [slots[slot_id] for slot_id in clinic.next_slot_ids if slot_id in slots]
 
 
 def _build_central_angle(origin: District) -> Combinable:

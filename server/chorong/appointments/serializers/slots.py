@@ -119,8 +119,11 @@ class WeeklyPatternSerializer(DateRangeSerializer):
     )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        time_ranges = [(item["start_time"], item["end_time"]) for item in attrs["time_ranges"]]
-        pattern = WeeklyPattern(**super().validate(attrs) | {"time_ranges": time_ranges})
+        values = super().validate(attrs)
+        values["time_ranges"] = [
+            (item["start_time"], item["end_time"]) for item in values["time_ranges"]
+        ]
+        pattern = WeeklyPattern(**values)
         slot_count = sum(1 for _ in pattern.generate_intervals())
         if slot_count > MAX_PATTERN_SLOT_COUNT:
             message = f"The pattern has {slot_count} slots; the limit is {MAX_PATTERN_SLOT_COUNT}."

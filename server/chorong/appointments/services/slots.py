@@ -8,6 +8,7 @@ from django.utils import timezone
 from rest_framework import status
 from rest_framework.exceptions import NotFound
 
+from chorong.appointments.models import Appointment
 from chorong.clinics.models import CLINIC_TIME_ZONE, Clinic, Slot, SlotQuerySet
 from chorong.common.errors import ApiError, ErrorCode
 from chorong.events.publishing import publish_slots_changed
@@ -37,9 +38,10 @@ def take_slot(candidates: SlotQuerySet, slot_id: UUID) -> Slot:
     return slot
 
 
-def release_slot(*, clinic_id: UUID, slot_id: UUID | None) -> None:
-    Slot.objects.filter(id=slot_id).update(taken=False)
-    publish_slots_changed(clinic_id=clinic_id)
+def release_slot(appointment: Appointment) -> None:
+    assert appointment.slot_id is not None  # By the constraint appointment_open_has_slot.
+    Slot.objects.filter(id=appointment.slot_id).update(taken=False)
+    publish_slots_changed(clinic_id=appointment.clinic_id)
 
 
 @transaction.atomic

@@ -42,7 +42,7 @@ def confirm_request(*, appointment_id: UUID) -> None:
 def propose_time(*, appointment_id: UUID, slot_id: UUID) -> None:
     appointment = _lock_in_status(appointment_id, [AppointmentStatus.REQUESTED])
     slot = take_slot(Slot.objects.filter(clinic_id=appointment.clinic_id), slot_id)
-    release_slot(clinic_id=appointment.clinic_id, slot_id=appointment.slot_id)
+    release_slot(appointment)
     appointment.status = AppointmentStatus.PROPOSED
     appointment.slot = slot
     appointment.starts_at = appointment.proposed_starts_at = slot.starts_at
@@ -92,7 +92,7 @@ def close_appointment(appointment: Appointment, reason: ClosureReason) -> None:
     appointment.closure_reason = reason
     appointment.response_deadline = None
     appointment.save()
-    release_slot(clinic_id=appointment.clinic_id, slot_id=appointment.slot_id)
+    release_slot(appointment)
     cancel_appointment_reminder(appointment_id=appointment.id)
     notify_status_change(appointment, is_clinic_action=reason == ClosureReason.CLINIC_DECLINED)
 

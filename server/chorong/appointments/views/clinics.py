@@ -1,3 +1,5 @@
+from typing import Any
+
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
@@ -5,7 +7,11 @@ from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.generics import ListAPIView, RetrieveAPIView
 
 from chorong.accounts.authentication import get_request_user
-from chorong.appointments.clinic_search import get_visible_clinics, search_clinics
+from chorong.appointments.clinic_search import (
+    attach_next_slots,
+    get_visible_clinics,
+    search_clinics,
+)
 from chorong.appointments.serializers.clinics import ClinicQuerySerializer, NearbyClinicSerializer
 from chorong.appointments.serializers.slots import SlotQuerySerializer
 from chorong.appointments.views.base import CardPagination
@@ -32,6 +38,11 @@ class ClinicListView(ListAPIView[Clinic]):
         # In a QueryDict, DRF reads an omitted boolean as false.
         query = validate_input(ClinicQuerySerializer, self.request.query_params.dict())
         return search_clinics(guardian=get_request_user(self.request), **query)
+
+    def paginate_queryset(self, queryset: Any) -> Any:
+        page = super().paginate_queryset(queryset) or []
+        attach_next_slots(page)
+        return page
 
 
 @extend_schema_view(get=extend_schema(operation_id="get_clinic"))
