@@ -91,7 +91,7 @@ test('a request from Result takes five taps when no district is set', async ({
   await seed.createClinic();
   const family = await createReferredFamily(seed, { district: null });
   await phone.launchApp(family.guardian);
-  await getButton(page, /result/i).click();
+  await page.getByTestId('latest-result').click();
 
   await getButton(page, 'Find a specialist').click();
   await page.getByText('Gangnam-gu').click();

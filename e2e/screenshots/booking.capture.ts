@@ -101,7 +101,10 @@ test('Booking a time', async ({
   await page.getByRole('radio').first().click();
   await captureScreen('times');
 
-  await page.getByRole('button').last().click();
+  await getButton(
+    page,
+    moment(soonTime).utcOffset('+09:00').format('HH:mm'),
+  ).click();
   await page.getByLabel(t('booking:form.note')).waitFor();
   await captureScreen('form');
 

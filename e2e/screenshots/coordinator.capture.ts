@@ -82,7 +82,7 @@ test('Answering requests', async ({
   await captureScreen('decline');
   await page.keyboard.press('Escape');
 
-  await page.getByText(family.child.name).click();
+  await getButton(page, family.child.name).click();
   await expect(page.locator('img[src^="data:image/jpeg"]')).toHaveCount(2);
   await captureScreen('detail');
   await page
@@ -93,7 +93,7 @@ test('Answering requests', async ({
   await getButton(page, t('coordinator:actions.propose')).click();
   await getSlotChip(page, '14:00').click();
   await captureScreen('propose');
-  await page.getByRole('button').last().click();
+  await getButton(page, '14:00').click();
   await expect(page.getByRole('radio')).toHaveCount(0);
   await getButton(page, t('common:back')).click();
 
@@ -145,7 +145,10 @@ test('Slots', async ({ page, phone, seed, t, captureScreen }) => {
 
   await getButton(page, t('coordinator:pattern.title')).click();
   await captureScreen('pattern');
-  await page.getByRole('button').last().click();
+  await getButton(
+    page,
+    t('coordinator:pattern.submitCount', { count: 260 }),
+  ).click();
   await expect(getButton(page, t('common:done'))).toBeVisible();
   await captureScreen('pattern-created');
 });

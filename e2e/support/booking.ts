@@ -28,6 +28,7 @@ export async function createReferredFamily(
   const test = await seed.createCompletedTest(child.id, {
     rightAcuity: 0.4,
     leftAcuity: 1,
+    symptoms: ['squinting'],
   });
   return { guardian, child, test };
 }

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   formatDay,
@@ -122,13 +122,14 @@ export function FreeSlotScreen({
               style={layoutStyles.wrappingRow}
             >
               {day.slots.map(slot => (
-                <SlotChip
-                  key={slot.id}
-                  isTimeOnly
-                  slot={slot}
-                  isSelected={slot.id === selectedSlotId}
-                  onSelect={({ id }) => setSelectedSlotId(id)}
-                />
+                <View key={slot.id} style={styles.slot}>
+                  <SlotChip
+                    isTimeOnly
+                    slot={slot}
+                    isSelected={slot.id === selectedSlotId}
+                    onSelect={({ id }) => setSelectedSlotId(id)}
+                  />
+                </View>
               ))}
             </View>
           </Card>
@@ -137,3 +138,6 @@ export function FreeSlotScreen({
     </Screen>
   );
 }
+
+// Wide enough for any HH:mm, so that the chips form columns.
+const styles = StyleSheet.create({ slot: { minWidth: 75 } });

@@ -89,10 +89,22 @@ export const booking = {
     sharePhotos: 'Share eye-check photos',
     sharePhotosHint:
       'The clinic can see them until 30 days after the test, or until the appointment is cancelled or declined.',
-    disclosureTitle: 'What the clinic receives',
-    disclosure:
-      'To arrange and prepare the visit, {{clinic}} receives your child’s name, birth date, sex and glasses, this result with any symptoms you noted and its change since the previous test, your note, your e-mail address and the phone number above. It can see them until 30 days after the appointment time. If you’d rather not share them, call the clinic instead.',
+    invalid: 'Please correct the marked fields.',
+    summary: '{{time}} · The clinic gets the result',
     submit: 'Agree and send request',
+  },
+  disclosure: {
+    title: 'What {{clinic}} receives',
+    data: {
+      label: 'Details',
+      text: 'Your child’s name, birth date, sex and glasses. This result, with any symptoms you noted and the change since the previous test. Your e-mail address, note and phone number.',
+    },
+    purpose: { label: 'Why', text: 'To arrange the visit and prepare for it.' },
+    period: {
+      label: 'For how long',
+      text: 'Until 30 days after the appointment time.',
+    },
+    refusal: 'If you’d rather not share these, call the clinic to book.',
   },
   fieldErrors: {
     noteTooLong: 'Use 200 characters or fewer.',
@@ -127,7 +139,7 @@ export const booking = {
     clinicAnswersBy: 'The clinic will answer by {{time}}.',
     answerBy: 'Please answer by {{time}}.',
     cancelUntil: 'You can cancel here until {{time}}.',
-    cancelByPhone: 'Less than 24 hours to go. To cancel, call the clinic.',
+    cancelByPhone: 'Under 24 hours to go. Call to cancel.',
     accept: 'Accept',
     reject: 'Reject',
     cancel: 'Cancel appointment',

@@ -139,7 +139,7 @@ export const coordinator = {
     addConfirm: 'Save slot',
     startTime: 'Start time',
     startTimeHint: '24-hour clock. Families see slots at least 3 hours away.',
-    length: 'Length',
+    length: 'Length in minutes',
   },
   pattern: {
     title: 'Weekly pattern',
@@ -157,7 +157,6 @@ export const coordinator = {
     excludeDate: 'Add a holiday or day off',
     includeDate: 'Stop leaving out {{day}}',
     submit: 'Create slots',
-    invalid: 'Please correct the marked fields.',
     submitCount_one: 'Create {{count}} slot',
     submitCount_other: 'Create {{count}} slots',
     created_one: '{{count}} slot added',

@@ -91,10 +91,19 @@ export const booking: Translation<typeof english> = {
     sharePhotos: '눈 가림 확인 사진 공유',
     sharePhotosHint:
       '검사 후 30일까지 안과에서 볼 수 있어요. 예약이 취소되거나 거절되면 공유도 끝나요.',
-    disclosureTitle: '안과에 전달되는 정보',
-    disclosure:
-      '예약과 진료 준비를 위해 {{clinic}}에 아이의 이름, 생년월일, 성별, 안경 착용 여부, 이번 결과(선택한 증상과 지난 검사 이후의 변화 포함), 남길 말, 보호자의 이메일 주소와 위 전화번호를 전달해요. 안과는 예약 시간 후 30일까지 볼 수 있어요. 전달을 원하지 않으면 안과에 전화로 예약해 주세요.',
+    invalid: '표시된 항목을 고쳐 주세요.',
+    summary: '{{time}} · 결과를 안과에 전달해요',
     submit: '동의하고 요청 보내기',
+  },
+  disclosure: {
+    title: '{{clinic}}에 전달되는 정보',
+    data: {
+      label: '전달 항목',
+      text: '아이의 이름, 생년월일, 성별, 안경 착용 여부. 이번 결과와 선택한 증상, 지난 검사 이후의 변화. 보호자의 이메일 주소, 남길 말, 전화번호.',
+    },
+    purpose: { label: '목적', text: '예약을 잡고 진료를 준비하는 데 써요.' },
+    period: { label: '기간', text: '예약 시간 후 30일까지 볼 수 있어요.' },
+    refusal: '전달을 원하지 않으면 안과에 전화로 예약해 주세요.',
   },
   fieldErrors: {
     noteTooLong: '200자 이내로 적어 주세요.',

@@ -143,7 +143,7 @@ export const coordinator: Translation<typeof english> = {
     startTime: '시작 시간',
     startTimeHint:
       '24시간제로 입력해요. 보호자에게는 3시간 이후의 시간만 보여요.',
-    length: '진료 길이',
+    length: '진료 길이 (분)',
   },
   pattern: {
     title: '주간 반복',
@@ -162,7 +162,6 @@ export const coordinator: Translation<typeof english> = {
     excludeDate: '공휴일이나 휴진일 추가',
     includeDate: '{{day}} 제외 취소',
     submit: '진료 시간 만들기',
-    invalid: '표시된 항목을 고쳐 주세요.',
     submitCount_one: '진료 시간 {{count}}개 만들기',
     submitCount_other: '진료 시간 {{count}}개 만들기',
     created_one: '{{count}}개를 추가했어요',

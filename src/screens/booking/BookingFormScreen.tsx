@@ -5,16 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
 
+import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { DiscardSheet } from '../../components/common/DiscardSheet';
 import { ErrorNotice } from '../../components/common/ErrorNotice';
 import { ErrorState } from '../../components/common/ErrorState';
+import { FieldError } from '../../components/common/Field';
 import { MessageState } from '../../components/common/MessageState';
-import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { Skeleton } from '../../components/common/Skeleton';
+import { formatShortClinicDateTime } from '../../locales/clinicTime';
 import type { ScreenProps } from '../../routes/routeParams';
 import { getErrorCode, isConnectionError } from '../../services/api/apiError';
 import { useBookAppointmentMutation } from '../../services/api/appointmentsApi';
@@ -26,6 +28,7 @@ import { bookingFormSchema } from './bookingFormSchema';
 import { BookingStepper } from './BookingStepper';
 import { BookingTimeCard } from './BookingTimeCard';
 import { CallButton } from './CallButton';
+import { DisclosureCard } from './DisclosureCard';
 import { OtherTimesSheet } from './OtherTimesSheet';
 import { useAttachedResult } from './useAttachedResult';
 
@@ -47,6 +50,7 @@ export function BookingFormScreen({
     resolver: zodResolver(bookingFormSchema),
     defaultValues: { note: '', contactPhone: '', sharePhotos: false },
   });
+  const hasFieldErrors = Object.keys(formState.errors).length > 0;
   const isSlotTaken = getErrorCode(error) === 'slot_taken';
 
   useEffect(() => {
@@ -86,6 +90,20 @@ export function BookingFormScreen({
         selection && (
           <>
             {!isSlotTaken && <ErrorNotice error={error} />}
+            {hasFieldErrors ? (
+              <FieldError message={t('form.invalid')} />
+            ) : (
+              <AppText
+                variant="caption"
+                isSecondary
+                align="center"
+                maxFontSizeMultiplier={1.3}
+              >
+                {t('form.summary', {
+                  time: formatShortClinicDateTime(startsAt),
+                })}
+              </AppText>
+            )}
             <Button
               label={
                 isConnectionError(error)
@@ -123,7 +141,8 @@ export function BookingFormScreen({
             <BookingTimeCard
               clinic={clinic}
               startsAt={startsAt}
-              onChangeTime={() => !isLoading && showAllTimes()}
+              isSubmitting={isLoading}
+              onChangeTime={showAllTimes}
             />
             <AttachedResultCard
               childOptions={children}
@@ -131,13 +150,8 @@ export function BookingFormScreen({
               test={selection.test}
               onSelectChild={selectChild}
             />
-            <Notice
-              tone="info"
-              icon="shield-check-outline"
-              title={t('form.disclosureTitle')}
-              message={t('form.disclosure', { clinic: clinic.name })}
-            />
             <BookingFields control={control} />
+            <DisclosureCard clinicName={clinic.name} />
           </>
         )}
       </ScrollContent>

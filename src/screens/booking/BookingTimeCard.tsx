@@ -20,12 +20,14 @@ const CANCELLATION_NOTICE_HOURS = 24;
 interface BookingTimeCardProps {
   clinic: Clinic;
   startsAt: string;
+  isSubmitting: boolean;
   onChangeTime(): void;
 }
 
 export function BookingTimeCard({
   clinic,
   startsAt,
+  isSubmitting,
   onChangeTime,
 }: BookingTimeCardProps): ReactElement {
   const { t } = useTranslation('booking');
@@ -45,6 +47,7 @@ export function BookingTimeCard({
           variant="text"
           label={t('form.changeTime')}
           accessibilityLabel={t('form.changeTimeLabel')}
+          isDisabled={isSubmitting}
           onPress={onChangeTime}
           style={styles.changeButton}
         />

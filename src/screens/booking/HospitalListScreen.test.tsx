@@ -95,15 +95,13 @@ test('offers no slots while no child has a result', async () => {
 });
 
 test('loads the next page at the end of the list', async () => {
-  api
-    .onGet('/clinics')
-    .reply(({ params: { page } }) => [
-      200,
-      {
-        results: [buildClinic({ id: `clinic-${page}`, name: `Page ${page}` })],
-        next: page === 1 ? '/clinics?page=2' : null,
-      },
-    ]);
+  api.onGet('/clinics').reply(({ params: { page } }) => [
+    200,
+    {
+      results: [buildClinic({ id: `clinic-${page}`, name: `Page ${page}` })],
+      next: page === 1 ? '/clinics?page=2' : null,
+    },
+  ]);
   await openFromResult('refer');
 
   expect(await screen.findByText('Page 2')).toBeOnTheScreen();

@@ -148,6 +148,8 @@ export function NearbyClinics({
       }
     >
       <PagedList
+        // Another filter starts at the top of its list.
+        key={filter}
         query={query}
         items={clinics}
         header={header}

@@ -35,15 +35,13 @@ test('shows the clinic’s statistics', async () => {
 });
 
 test('a confirmed request loses its buttons before the list is refetched', async () => {
-  api
-    .onPost('/appointments/appointment-1/confirm')
-    .reply(
-      200,
-      buildAppointment({
-        status: 'confirmed',
-        updatedAt: '2098-03-02T01:00:00Z',
-      }),
-    );
+  api.onPost('/appointments/appointment-1/confirm').reply(
+    200,
+    buildAppointment({
+      status: 'confirmed',
+      updatedAt: '2098-03-02T01:00:00Z',
+    }),
+  );
   await openInbox();
 
   fireEvent.press(screen.getByText('Confirm'));

@@ -28,7 +28,8 @@ export function DurationField({
         {DURATIONS_MIN.map(minutes => (
           <Chip
             key={minutes}
-            label={t('slots.duration', { minutes })}
+            label={String(minutes)}
+            accessibilityLabel={t('slots.duration', { minutes })}
             isSelected={minutes === durationMin}
             onPress={() => onChange(minutes)}
           />

@@ -47,7 +47,7 @@ test('a new slot is sent in Korea time', async () => {
 
   fireEvent.press(screen.getByText('Add slot'));
   fireEvent.changeText(screen.getByLabelText('Start time'), '930');
-  fireEvent.press(screen.getByText('20 min'));
+  fireEvent.press(screen.getByLabelText('20 min'));
   fireEvent.press(screen.getByText('Save slot'));
 
   await waitFor(() => expect(screen.queryByText('Save slot')).toBeNull());

@@ -68,7 +68,7 @@ function PatternResult({
 export function WeeklyPatternScreen({
   navigation,
 }: ScreenProps<'WeeklyPattern'>): ReactElement {
-  const { t } = useTranslation(['coordinator', 'common']);
+  const { t } = useTranslation(['coordinator', 'booking', 'common']);
   const isOnline = useIsOnline();
   const [createWeeklySlots, { data: result, error, isLoading }] =
     useCreateWeeklySlotsMutation();
@@ -84,7 +84,7 @@ export function WeeklyPatternScreen({
     <>
       <ErrorNotice error={error} />
       {formState.isSubmitted && !validPattern && (
-        <FieldError message={t('pattern.invalid')} />
+        <FieldError message={t('booking:form.invalid')} />
       )}
       <Button
         label={
