@@ -14,8 +14,13 @@ export const calibration = {
     muchLarger: 'Much larger',
     save: 'It matches',
     reset: 'Use the phone’s own size',
-    mismatch:
-      'This differs from the size your phone reports. Check the edges once more before you save.',
+    mismatch: {
+      title: 'Do the edges match exactly?',
+      message:
+        'This differs from the size that your phone reports. A wrong size makes every result wrong.',
+      confirm: 'Yes, save it',
+      dismiss: 'Check again',
+    },
   },
   distance: {
     title: 'Measure 3 m',

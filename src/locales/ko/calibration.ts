@@ -17,8 +17,13 @@ export const calibration: Translation<typeof english> = {
     muchLarger: '많이 크게',
     save: '딱 맞아요',
     reset: '휴대폰 기본값 사용하기',
-    mismatch:
-      '휴대폰이 알려 준 크기와 달라요. 저장하기 전에 끝을 한 번 더 확인해 주세요.',
+    mismatch: {
+      title: '끝이 정확히 맞나요?',
+      message:
+        '휴대폰이 알려 준 크기와 달라요. 크기가 틀리면 모든 결과가 틀려져요.',
+      confirm: '네, 저장할게요',
+      dismiss: '다시 확인하기',
+    },
   },
   distance: {
     title: '3 m 맞추기',

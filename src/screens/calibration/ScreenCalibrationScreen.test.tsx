@@ -48,12 +48,14 @@ test('a guessed density cannot be saved', async () => {
   expect(screen.getByRole('button', { name: 'It matches' })).toBeDisabled();
 });
 
-test("warns when the size is far from the phone's own", async () => {
-  await renderCalibration();
-
+test("asks before it saves a size far from the phone's own", async () => {
+  const { store } = await renderCalibration();
   [1, 2, 3].forEach(() => pressButton('Much larger'));
 
+  pressButton('It matches');
+
   expect(screen.getByText(/differs from the size/)).toBeOnTheScreen();
+  expect(store.getState().calibration.screen).toBeNull();
 });
 
 test('a calibration survives a restart, and can then be removed', async () => {

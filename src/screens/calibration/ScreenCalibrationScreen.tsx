@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
+import { ConfirmationSheet } from '../../components/common/ConfirmationSheet';
 import { IconButton } from '../../components/common/IconButton';
-import { Notice } from '../../components/common/Notice';
 import { PillTabs } from '../../components/common/PillTabs';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
@@ -71,14 +71,20 @@ function ScreenCalibrationForm({
   const [pixelsPerInch, setPixelsPerInch] = useState(
     savedDensity?.pixelsPerInch ?? null,
   );
+  const [isConfirming, setIsConfirming] = useState(false);
   const { pixelsPerPoint, shortSidePx } = metrics;
   const lengthMm = REFERENCE_LENGTHS_MM[reference];
   const density = {
     pixelsPerInch: pixelsPerInch ?? NOMINAL_POINTS_PER_INCH * pixelsPerPoint,
     pixelsPerPoint,
   };
+  const adjustedCalibration = {
+    pixelsPerInch: density.pixelsPerInch,
+    shortSidePx,
+  };
 
   function saveCalibration(calibration: ScreenCalibration | null): void {
+    setIsConfirming(false);
     dispatch(screenCalibrationChanged(calibration));
     navigation.goBack();
   }
@@ -108,10 +114,9 @@ function ScreenCalibrationForm({
             isDisabled={pixelsPerInch === null}
             style={styles.save}
             onPress={() =>
-              saveCalibration({
-                pixelsPerInch: density.pixelsPerInch,
-                shortSidePx,
-              })
+              isFarFromReportedDensity(density.pixelsPerInch, metrics)
+                ? setIsConfirming(true)
+                : saveCalibration(adjustedCalibration)
             }
           />
         </View>
@@ -133,14 +138,6 @@ function ScreenCalibrationForm({
           reference={reference}
           heightPt={convertMmToPoints(lengthMm, density)}
         />
-        {isFarFromReportedDensity(density.pixelsPerInch, metrics) && (
-          <Notice
-            isAlert
-            tone="warning"
-            icon="alert-outline"
-            message={t('screen.mismatch')}
-          />
-        )}
         {savedDensity?.isCalibrated && metrics.pixelsPerInch !== null && (
           <Button
             label={t('screen.reset')}
@@ -149,6 +146,15 @@ function ScreenCalibrationForm({
           />
         )}
       </ScrollContent>
+      <ConfirmationSheet
+        isVisible={isConfirming}
+        title={t('screen.mismatch.title')}
+        message={t('screen.mismatch.message')}
+        confirmLabel={t('screen.mismatch.confirm')}
+        dismissLabel={t('screen.mismatch.dismiss')}
+        onConfirm={() => saveCalibration(adjustedCalibration)}
+        onDismiss={() => setIsConfirming(false)}
+      />
     </Screen>
   );
 }
