@@ -63,7 +63,7 @@ test('shows Home, History and Result after an offline cold start', async ({
   await expect(
     page.getByRole('img', { name: /Chart of 2 tests/ }),
   ).toBeVisible();
-  await page.getByRole('button', { name: /Right 0\.7 · Left 0\.8/ }).click();
+  await page.getByRole('button', { name: /Right\s0\.7 · Left\s0\.8/ }).click();
   await expect(page.getByTestId('acuity-R')).toHaveText('0.7');
   await expect(page.getByTestId('acuity-L')).toHaveText('0.8');
 });
@@ -88,10 +88,10 @@ test('does not compare a test with glasses to one without', async ({
 
   await page.getByRole('button', { name: 'History for Harin' }).click();
 
-  await expect(page.getByTestId('test-row')).toHaveText([/Right 0\.7/]);
+  await expect(page.getByTestId('test-row')).toHaveText([/Right\s0\.7/]);
   await expect(page.getByTestId('test-warnings')).toHaveCount(0);
   await page.getByRole('tab', { name: 'With glasses' }).click();
-  await expect(page.getByTestId('test-row')).toHaveText([/Right 0\.9/]);
+  await expect(page.getByTestId('test-row')).toHaveText([/Right\s0\.9/]);
 });
 
 for (const [language, label] of [

@@ -8,6 +8,7 @@ import { buildReminder } from '../../test/factories/reminder';
 import { api } from '../../test/fakes/api';
 import { createFakeDevice } from '../../test/fakes/device';
 import { renderApp } from '../../test/renderApp';
+import { setAppState } from '../../test/screeningHelpers';
 import { signOut } from '../shared/redux/sessionThunks';
 
 function serveReminders(reminders) {
@@ -107,6 +108,30 @@ test.each([
   const { device } = await renderSettings();
 
   await waitForScheduledIds(device, ['reminder-1']);
+});
+
+test('schedules on return from the system settings where permission was given', async () => {
+  const device = createFakeDevice();
+  device.pushGateway.getPermission.mockResolvedValue('denied');
+  serveReminders([buildReminder()]);
+  await renderSettings({ device });
+  await screen.findByText('Open Settings');
+
+  setAppState('background');
+  device.pushGateway.getPermission.mockResolvedValue('granted');
+  setAppState('active');
+
+  await waitForScheduledIds(device, ['reminder-1']);
+});
+
+test('cancels a reminder that the server removed while the app was in the background', async () => {
+  const { device } = await renderWithScheduledReminder();
+
+  setAppState('background');
+  serveReminders([]);
+  setAppState('active');
+
+  await waitForScheduledIds(device, []);
 });
 
 test('cancels everything when reminders are switched off', async () => {

@@ -5,7 +5,8 @@ export const history = {
   withoutGlasses: 'Without glasses',
   testCount_one: '{{count}} test',
   testCount_other: '{{count}} tests',
-  acuities: 'Right {{right}} · Left {{left}}',
+  // No-break spaces keep each value on the line of its eye.
+  acuities: 'Right\u00A0{{right}} · Left\u00A0{{left}}',
   rowWarning: { drop: 'Dropped', gap: 'Eyes differ' },
   chart: {
     referralRange: 'Referral range',

@@ -49,7 +49,7 @@ export const result = {
     L: 'Left eye dropped {{count}} levels',
     dropDetail: 'From {{previous}} on {{date}} to {{current}}.',
     gap: 'The eyes differ by {{count}} levels',
-    gapDetail: 'Right {{right}}, left {{left}}.',
+    gapDetail: 'Right\u00A0{{right}}, left\u00A0{{left}}.',
   },
   acuityLabel: '{{eye}}: {{acuity}}',
   belowLowestAcuity: 'below 0.1',

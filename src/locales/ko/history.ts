@@ -8,7 +8,7 @@ export const history: Translation<typeof english> = {
   withoutGlasses: '맨눈',
   testCount_one: '검사 {{count}}회',
   testCount_other: '검사 {{count}}회',
-  acuities: '오른쪽 {{right}} · 왼쪽 {{left}}',
+  acuities: '오른쪽\u00A0{{right}} · 왼쪽\u00A0{{left}}',
   rowWarning: { drop: '시력 저하', gap: '두 눈 차이' },
   chart: {
     referralRange: '진료 권장 범위',

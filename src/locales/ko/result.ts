@@ -46,7 +46,7 @@ export const result: Translation<typeof english> = {
     L: '왼쪽 눈이 {{count}}단계 떨어졌어요',
     dropDetail: '{{date}} 검사 {{previous}}, 이번 검사 {{current}}',
     gap: '두 눈이 {{count}}단계 차이 나요',
-    gapDetail: '오른쪽 {{right}}, 왼쪽 {{left}}',
+    gapDetail: '오른쪽\u00A0{{right}}, 왼쪽\u00A0{{left}}',
   },
   acuityLabel: '{{eye}}: {{acuity}}',
   belowLowestAcuity: '0.1 미만',

@@ -48,7 +48,7 @@ export const settings: Translation<typeof english> = {
   privacySection: '개인정보',
   export: {
     label: '내 데이터 내려받기',
-    description: '아이 정보, 검사, 예약을 파일 하나로 받아요',
+    description: '아이 정보, 검사 기록, 예약 내역',
     preparing: '파일을 만들고 있어요…',
   },
   deletion: {

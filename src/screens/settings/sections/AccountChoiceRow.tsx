@@ -51,7 +51,7 @@ export function AccountChoiceRow<FieldName extends 'language' | 'region'>({
       <LinkRow
         icon={icon}
         label={label}
-        value={options.find(option => option.value === value)?.label}
+        description={options.find(option => option.value === value)?.label}
         onPress={() => setIsSheetOpen(true)}
       />
       <BottomSheet isVisible={isSheetOpen} title={label} onDismiss={closeSheet}>

@@ -63,7 +63,7 @@ export function AccountSection({ user }: { user: User }): ReactElement {
             <LinkRow
               icon="map-marker-outline"
               label={t('district.label')}
-              value={
+              description={
                 user.district
                   ? formatDistrict(user.district)
                   : t('district.notSet')
