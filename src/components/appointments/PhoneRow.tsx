@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    paddingVertical: spacing.md,
     marginVertical: -spacing.md,
   },
   number: { textDecorationLine: 'underline' },

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { formatDate } from '../../locales/formats';
 import type { CompletedTest } from '../../services/api/completedTest';
 import { AcuityTiles } from '../common/AcuityTiles';
 import { AppText } from '../common/AppText';
-import { layoutStyles } from '../common/layoutStyles';
 import { OutcomeBadge } from '../common/OutcomeBadge';
+import { BadgeRow } from './BadgeRow';
 
 /** The date, outcome and acuities of the result that is attached to an appointment. */
 export function TestSummary({
@@ -20,19 +19,16 @@ export function TestSummary({
   const { t } = useTranslation('booking');
   return (
     <>
-      <View style={layoutStyles.row}>
-        <View style={layoutStyles.fill}>
-          <AppText role="heading" variant="bodyStrong">
-            {title}
-          </AppText>
-          <AppText variant="caption" isSecondary>
-            {t(test.withGlasses ? 'form.withGlasses' : 'form.withoutGlasses', {
-              date: formatDate(test.finishedAt),
-            })}
-          </AppText>
-        </View>
-        <OutcomeBadge outcome={test.outcome} />
-      </View>
+      <BadgeRow badge={<OutcomeBadge outcome={test.outcome} />}>
+        <AppText role="heading" variant="bodyStrong">
+          {title}
+        </AppText>
+        <AppText variant="caption" isSecondary>
+          {t(test.withGlasses ? 'form.withGlasses' : 'form.withoutGlasses', {
+            date: formatDate(test.finishedAt),
+          })}
+        </AppText>
+      </BadgeRow>
       <AcuityTiles
         rightAcuity={test.rightAcuity}
         leftAcuity={test.leftAcuity}

@@ -41,7 +41,7 @@ export function PillTabs<Value extends string>({
             <AppText
               variant="bodyStrong"
               align="center"
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.3}
               color={isSelected ? colors.onPrimary : colors.textSecondary}
             >
               {label}
@@ -65,7 +65,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     justifyContent: 'center',
     minHeight: 44,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: 22,
   },
   selectedTab: { backgroundColor: colors.primary },

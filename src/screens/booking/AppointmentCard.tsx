@@ -1,16 +1,15 @@
 import moment from 'moment';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AppointmentStatusBadge } from '../../components/appointments/AppointmentStatusBadge';
+import { BadgeRow } from '../../components/appointments/BadgeRow';
 import { IconCaption } from '../../components/appointments/IconCaption';
 import { PhoneRow } from '../../components/appointments/PhoneRow';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { DetailRow } from '../../components/common/DetailRow';
 import { Divider } from '../../components/common/Divider';
-import { layoutStyles } from '../../components/common/layoutStyles';
 import { Notice } from '../../components/common/Notice';
 import { formatClinicDateTime } from '../../locales/clinicTime';
 import type { SavedAppointment } from '../../shared/redux/appointmentsSlice';
@@ -66,17 +65,14 @@ export function AppointmentCard({
   const isProposed = status === 'proposed';
   return (
     <Card>
-      <View style={layoutStyles.row}>
-        <View style={layoutStyles.fill}>
-          <AppText variant="caption" isSecondary>
-            {child.name}
-          </AppText>
-          <AppText role="heading" variant="heading">
-            {clinic.name}
-          </AppText>
-        </View>
-        <AppointmentStatusBadge status={status} />
-      </View>
+      <BadgeRow badge={<AppointmentStatusBadge status={status} />}>
+        <AppText variant="caption" isSecondary>
+          {child.name}
+        </AppText>
+        <AppText role="heading" variant="heading">
+          {clinic.name}
+        </AppText>
+      </BadgeRow>
       <Divider />
       {isProposed && (
         <DetailRow

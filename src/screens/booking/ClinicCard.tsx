@@ -102,6 +102,7 @@ const styles = StyleSheet.create({
   allTimes: {
     flexDirection: 'row',
     alignItems: 'center',
+    paddingVertical: spacing.md,
     marginVertical: -spacing.md,
   },
   slotScroller: { marginHorizontal: -spacing.lg },

@@ -15,7 +15,10 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { formatShortClinicDateTime } from '../../locales/clinicTime';
 import { formatDistrict } from '../../locales/formats';
-import { useListClinicsInfiniteQuery } from '../../services/api/clinicsApi';
+import {
+  clinicsApi,
+  useListClinicsInfiniteQuery,
+} from '../../services/api/clinicsApi';
 import type { CompletedTest } from '../../services/api/completedTest';
 import { flattenPages } from '../../services/api/paging';
 import type { Schemas } from '../../services/api/types';
@@ -65,6 +68,7 @@ export function NearbyClinics({
   const selectedSlot = clinics
     ?.flatMap(clinic => clinic.nextSlots)
     .find(({ id }) => id === selectedSlotId);
+  const prefetchClinic = clinicsApi.usePrefetch('getClinic');
   const districtName = formatDistrict(district);
 
   const showOtherButton = filter === 'pediatric' && (
@@ -176,7 +180,10 @@ export function NearbyClinics({
             clinic={clinic}
             canBook={canBook}
             selectedSlotId={selectedSlotId}
-            onSelectSlot={({ id }) => setSelectedSlotId(id)}
+            onSelectSlot={({ id }) => {
+              setSelectedSlotId(id);
+              prefetchClinic(clinic.id);
+            }}
             onShowAllTimes={() =>
               navigation.navigate('ClinicTimes', {
                 clinicId: clinic.id,

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AppointmentStatusBadge } from '../../../components/appointments/AppointmentStatusBadge';
+import { BadgeRow } from '../../../components/appointments/BadgeRow';
 import { AcuityTiles } from '../../../components/common/AcuityTiles';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
@@ -48,17 +48,20 @@ export function InboxCard({
         }
         style={layoutStyles.row}
       >
-        <View style={layoutStyles.fill}>
+        <BadgeRow
+          badge={
+            status === 'requested' && test.outcome !== null ? (
+              <OutcomeBadge outcome={test.outcome} />
+            ) : (
+              <AppointmentStatusBadge status={status} />
+            )
+          }
+        >
           <AppText variant="heading">{childSummary}</AppText>
           <AppText variant="captionStrong" isSecondary>
             {time}
           </AppText>
-        </View>
-        {status === 'requested' && test.outcome !== null ? (
-          <OutcomeBadge outcome={test.outcome} />
-        ) : (
-          <AppointmentStatusBadge status={status} />
-        )}
+        </BadgeRow>
         <Icon name="chevron-right" color={colors.textSecondary} />
       </Touchable>
       {isCompletedTest(test) && (

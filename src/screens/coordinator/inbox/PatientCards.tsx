@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppointmentStatusBadge } from '../../../components/appointments/AppointmentStatusBadge';
+import { BadgeRow } from '../../../components/appointments/BadgeRow';
 import { PhoneRow } from '../../../components/appointments/PhoneRow';
 import { AppText } from '../../../components/common/AppText';
 import { Avatar } from '../../../components/common/Avatar';
@@ -31,7 +32,7 @@ export function PatientCards({
       <Card>
         <View style={layoutStyles.row}>
           <Avatar id={child.id} name={child.name} />
-          <View style={layoutStyles.fill}>
+          <BadgeRow badge={<AppointmentStatusBadge status={status} />}>
             <AppText role="heading" variant="heading">
               {child.name}
             </AppText>
@@ -41,8 +42,7 @@ export function PatientCards({
               })}
               {child.sex !== null && ` · ${t(`detail.${child.sex}`)}`}
             </AppText>
-          </View>
-          <AppointmentStatusBadge status={status} />
+          </BadgeRow>
         </View>
         <Divider />
         <DetailRow

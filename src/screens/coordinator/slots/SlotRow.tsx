@@ -38,7 +38,11 @@ export function SlotRow({
   return (
     <Card isList style={styles.card}>
       <View style={layoutStyles.row}>
-        <AppText variant="bodyStrong" style={layoutStyles.fill}>
+        <AppText
+          variant="bodyStrong"
+          maxFontSizeMultiplier={1.5}
+          style={layoutStyles.fill}
+        >
           {time} –{' '}
           {formatClinicTime(moment(startsAt).add(durationMin, 'minutes'))}
         </AppText>
