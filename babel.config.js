@@ -1,8 +1,4 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: [
-    // zod's ES modules use `export * as`, which the preset does not transform.
-    '@babel/plugin-transform-export-namespace-from',
-    'react-native-worklets/plugin',
-  ],
+  plugins: ['react-native-worklets/plugin'],
 };

@@ -1,17 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { layoutStyles } from './layoutStyles';
 
 export interface BottomSheetProps {
@@ -43,7 +38,12 @@ export function BottomSheet({
       visible={isVisible}
       onRequestClose={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        onAccessibilityEscape={onDismiss}
+        style={styles.scrim}
+      >
         <Pressable
           role="button"
           aria-label={t('dismissSheet')}
@@ -58,15 +58,12 @@ export function BottomSheet({
           ]}
         >
           <View style={styles.handle} />
-          <ScrollView
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
-          >
+          <FormScrollView contentContainerStyle={styles.content}>
             <AppText role="heading" variant="title">
               {title}
             </AppText>
             {children}
-          </ScrollView>
+          </FormScrollView>
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>

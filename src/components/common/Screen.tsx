@@ -23,7 +23,12 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, so the footer's padding for it may go behind the keyboard.
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
       {header}
       <OfflineBanner />
       <View style={layoutStyles.fill}>{children}</View>

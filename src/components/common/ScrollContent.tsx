@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { spacing } from '../../styles/tokens';
+import { FormScrollView } from './FormScrollView';
 import { layoutStyles } from './layoutStyles';
 
 interface ScrollContentProps {
@@ -20,14 +21,13 @@ export function ScrollContent({
   children,
 }: ScrollContentProps): ReactElement {
   return (
-    <ScrollView
+    <FormScrollView
       contentContainerStyle={layoutStyles.grow}
-      keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
     >
       {top}
       <View style={[layoutStyles.column, styles.content]}>{children}</View>
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

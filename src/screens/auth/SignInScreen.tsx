@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
@@ -23,17 +23,27 @@ import { hasAllConsents, NO_CONSENTS } from './consents';
 
 const MODES = ['signIn', 'createAccount'] as const;
 
-const signInSchema = z
-  .object({
-    mode: z.enum(MODES),
-    email: z.string().trim().toLowerCase().regex(z.regexes.unicodeEmail),
-    consents: z.object({ personalData: z.boolean(), healthData: z.boolean() }),
-  })
-  .refine(form => form.mode === 'signIn' || hasAllConsents(form.consents), {
-    path: ['consents'],
-  });
+// The server checks the address in full.
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+$/;
 
-type SignInFormValues = z.infer<typeof signInSchema>;
+const signInSchema = v.pipe(
+  v.object({
+    mode: v.picklist(MODES),
+    email: v.pipe(
+      v.string(),
+      v.trim(),
+      v.toLowerCase(),
+      v.regex(EMAIL_PATTERN),
+    ),
+    consents: v.object({ personalData: v.boolean(), healthData: v.boolean() }),
+  }),
+  v.forward(
+    v.check(form => form.mode === 'signIn' || hasAllConsents(form.consents)),
+    ['consents'],
+  ),
+);
+
+type SignInFormValues = v.InferOutput<typeof signInSchema>;
 
 export function SignInScreen({
   navigation,
@@ -42,7 +52,7 @@ export function SignInScreen({
   const { colors } = useTheme();
   const [requestCode, request] = useRequestCodeMutation();
   const { control, handleSubmit, setValue, watch } = useForm<SignInFormValues>({
-    resolver: zodResolver(signInSchema),
+    resolver: valibotResolver(signInSchema),
     defaultValues: { mode: 'signIn', email: '', consents: NO_CONSENTS },
   });
   const mode = watch('mode');

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +47,7 @@ export function BookingFormScreen({
   const [bookAppointment, { error, isLoading, isSuccess, reset }] =
     useBookAppointmentMutation();
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(bookingFormSchema),
+    resolver: valibotResolver(bookingFormSchema),
     defaultValues: { note: '', contactPhone: '', sharePhotos: false },
   });
   const hasFieldErrors = Object.keys(formState.errors).length > 0;

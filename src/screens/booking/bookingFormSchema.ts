@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { booking } from '../../locales/en/booking';
 
@@ -13,20 +13,19 @@ export function countCharacters(text: string): number {
   return Array.from(text.normalize('NFC')).length;
 }
 
-export const bookingFormSchema = z.object({
-  note: z
-    .string()
-    .trim()
-    .normalize('NFC')
-    .refine(
-      note => countCharacters(note) <= MAX_NOTE_LENGTH,
-      'noteTooLong' satisfies BookingErrorKey,
-    ),
-  contactPhone: z
-    .string()
-    .trim()
-    .regex(OPTIONAL_PHONE_PATTERN, 'phoneInvalid' satisfies BookingErrorKey),
-  sharePhotos: z.boolean(),
+export const bookingFormSchema = v.object({
+  note: v.pipe(
+    v.string(),
+    v.trim(),
+    v.normalize('NFC'),
+    v.maxCodePoints(MAX_NOTE_LENGTH, 'noteTooLong' satisfies BookingErrorKey),
+  ),
+  contactPhone: v.pipe(
+    v.string(),
+    v.trim(),
+    v.regex(OPTIONAL_PHONE_PATTERN, 'phoneInvalid' satisfies BookingErrorKey),
+  ),
+  sharePhotos: v.boolean(),
 });
 
-export type BookingFormValues = z.infer<typeof bookingFormSchema>;
+export type BookingFormValues = v.InferOutput<typeof bookingFormSchema>;

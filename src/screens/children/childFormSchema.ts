@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { children } from '../../locales/en/children';
 
@@ -8,26 +8,25 @@ const MAX_NAME_LENGTH = 30;
 /** The message of each issue is one of these translation keys. */
 export type FieldErrorKey = keyof typeof children.fieldErrors;
 
-export const childFormSchema = z.object({
-  name: z
-    .string()
-    .trim()
+export const childFormSchema = v.object({
+  name: v.pipe(
+    v.string(),
+    v.trim(),
     // Pasted Korean can arrive decomposed, at up to three code points a syllable.
-    .normalize('NFC')
-    .min(1, 'nameRequired' satisfies FieldErrorKey)
-    .refine(
-      name => Array.from(name).length <= MAX_NAME_LENGTH,
-      'nameTooLong' satisfies FieldErrorKey,
-    ),
-  birthDate: z
-    .string()
-    .min(1, 'birthDateRequired' satisfies FieldErrorKey)
-    .refine(
+    v.normalize('NFC'),
+    v.nonEmpty('nameRequired' satisfies FieldErrorKey),
+    v.maxCodePoints(MAX_NAME_LENGTH, 'nameTooLong' satisfies FieldErrorKey),
+  ),
+  birthDate: v.pipe(
+    v.string(),
+    v.nonEmpty('birthDateRequired' satisfies FieldErrorKey),
+    v.check(
       date => !moment(date).isAfter(moment(), 'day'),
       'birthDateInFuture' satisfies FieldErrorKey,
     ),
-  sex: z.enum(['female', 'male']).nullable(),
-  wearsGlasses: z.boolean(),
+  ),
+  sex: v.nullable(v.picklist(['female', 'male'])),
+  wearsGlasses: v.boolean(),
 });
 
-export type ChildFormValues = z.infer<typeof childFormSchema>;
+export type ChildFormValues = v.InferOutput<typeof childFormSchema>;

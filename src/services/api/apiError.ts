@@ -1,16 +1,18 @@
 import { isAxiosError } from 'axios';
-import { z } from 'zod';
+import * as v from 'valibot';
 
-const errorBodySchema = z.object({
-  code: z.string(),
-  fields: z.record(z.string(), z.object({ code: z.string() })).optional(),
+const errorBodySchema = v.object({
+  code: v.string(),
+  fields: v.optional(v.record(v.string(), v.object({ code: v.string() }))),
 });
 
 /**
  * A failed request, in a form that the store can hold. `code` is the server's
  * error code, or `network_error`, `timeout` or `server_error`.
  */
-export type ApiError = z.infer<typeof errorBodySchema> & { status?: number };
+export type ApiError = v.InferOutput<typeof errorBodySchema> & {
+  status?: number;
+};
 
 export function toApiError(error: unknown): ApiError {
   if (!isAxiosError(error)) {
@@ -21,22 +23,24 @@ export function toApiError(error: unknown): ApiError {
     return { code: isTimeout ? 'timeout' : 'network_error' };
   }
   // A proxy in front of the API answers in its own format.
-  const body = errorBodySchema.safeParse(error.response.data);
+  const body = v.safeParse(errorBodySchema, error.response.data);
   return {
-    ...(body.success ? body.data : { code: 'server_error' }),
+    ...(body.success ? body.output : { code: 'server_error' }),
     status: error.response.status,
   };
 }
 
 export function getErrorCode(error: unknown): string | undefined {
-  return errorBodySchema.safeParse(error).data?.code;
+  return v.is(errorBodySchema, error) ? error.code : undefined;
 }
 
 export function getFieldErrorCode(
   error: unknown,
   fieldName: string,
 ): string | undefined {
-  return errorBodySchema.safeParse(error).data?.fields?.[fieldName]?.code;
+  return v.is(errorBodySchema, error)
+    ? error.fields?.[fieldName]?.code
+    : undefined;
 }
 
 /** True when no response arrived, so a write may or may not have been stored. */

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { accountApi } from '../../services/api/accountApi';
 import { appointmentsApi } from '../../services/api/appointmentsApi';
@@ -8,10 +8,10 @@ import { flattenPages } from '../../services/api/paging';
 import { isAccountReset } from './accountReset';
 
 /** What an appointment's card shows. Parsing drops the result, the note and the contact details. */
-const savedAppointmentSchema = z.object({
-  id: z.string(),
-  testId: z.string(),
-  status: z.enum([
+const savedAppointmentSchema = v.object({
+  id: v.string(),
+  testId: v.string(),
+  status: v.picklist([
     'requested',
     'confirmed',
     'proposed',
@@ -19,39 +19,39 @@ const savedAppointmentSchema = z.object({
     'cancelled',
     'completed',
   ]),
-  child: z.object({ id: z.string(), name: z.string() }),
-  clinic: z.object({
-    name: z.string(),
-    address: z.string(),
-    phone: z.string(),
+  child: v.object({ id: v.string(), name: v.string() }),
+  clinic: v.object({
+    name: v.string(),
+    address: v.string(),
+    phone: v.string(),
   }),
-  slot: z.object({ startsAt: z.string() }),
-  requestedStartsAt: z.string(),
-  closureReason: z
-    .enum([
+  slot: v.object({ startsAt: v.string() }),
+  requestedStartsAt: v.string(),
+  closureReason: v.nullable(
+    v.picklist([
       'clinicDeclined',
       'requestExpired',
       'proposalExpired',
       'guardianCancelled',
       'proposalRejected',
       'dataDeleted',
-    ])
-    .nullable(),
-  declineReason: z.string().nullable(),
-  cancellationDeadline: z.string(),
-  responseDeadline: z.string().nullable(),
+    ]),
+  ),
+  declineReason: v.nullable(v.string()),
+  cancellationDeadline: v.string(),
+  responseDeadline: v.nullable(v.string()),
 });
 
-export type SavedAppointment = z.infer<typeof savedAppointmentSchema>;
+export type SavedAppointment = v.InferOutput<typeof savedAppointmentSchema>;
 
 /** Each list is null until its first response. */
-export const appointmentsSchema = z.object({
-  accountId: z.string().nullable(),
-  upcoming: z.array(savedAppointmentSchema).nullable(),
-  past: z.array(savedAppointmentSchema).nullable(),
+export const appointmentsSchema = v.object({
+  accountId: v.nullable(v.string()),
+  upcoming: v.nullable(v.array(savedAppointmentSchema)),
+  past: v.nullable(v.array(savedAppointmentSchema)),
 });
 
-type AppointmentsState = z.infer<typeof appointmentsSchema>;
+type AppointmentsState = v.InferOutput<typeof appointmentsSchema>;
 
 const initialState: AppointmentsState = {
   accountId: null,
@@ -79,14 +79,14 @@ export const appointmentsSlice = createSlice({
       )
       .addMatcher(listAppointments.matchFulfilled, (state, action) => {
         state[action.meta.arg.originalArgs] = flattenPages(action.payload).map(
-          appointment => savedAppointmentSchema.parse(appointment),
+          appointment => v.parse(savedAppointmentSchema, appointment),
         );
       })
       .addMatcher(bookAppointment.matchFulfilled, (state, { payload }) => {
         const others = state.upcoming?.filter(({ id }) => id !== payload.id);
         state.upcoming = [
           ...(others ?? []),
-          savedAppointmentSchema.parse(payload),
+          v.parse(savedAppointmentSchema, payload),
         ].sort(
           (first, second) =>
             Date.parse(first.slot.startsAt) - Date.parse(second.slot.startsAt),
@@ -97,7 +97,7 @@ export const appointmentsSlice = createSlice({
         (state, { payload }) => {
           const saved = state.upcoming?.find(({ id }) => id === payload.id);
           if (saved) {
-            Object.assign(saved, savedAppointmentSchema.parse(payload));
+            Object.assign(saved, v.parse(savedAppointmentSchema, payload));
           }
         },
       )

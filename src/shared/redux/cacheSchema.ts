@@ -1,48 +1,48 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 // `persistValidated` fails to compile when these schemas no longer produce the generated API types.
 
-const instant = z.iso.datetime({ offset: true });
-const acuity = z.number().min(0.05).max(1);
-const levelResults = z.array(
-  z.object({ level: acuity, correctCount: z.number() }),
+const instant = v.pipe(v.string(), v.isoTimestamp());
+const acuity = v.pipe(v.number(), v.minValue(0.05), v.maxValue(1));
+const levelResults = v.array(
+  v.object({ level: acuity, correctCount: v.number() }),
 );
 
-const userSchema = z.object({
-  id: z.string(),
-  email: z.string(),
-  role: z.enum(['guardian', 'coordinator']),
-  region: z.enum(['KR', 'other']),
-  district: z
-    .object({
-      code: z.string(),
-      provinceKo: z.string(),
-      provinceEn: z.string(),
-      nameKo: z.string(),
-      nameEn: z.string(),
-    })
-    .nullable(),
-  language: z.enum(['en', 'ko']),
-  timeZone: z.string(),
-  pushToken: z.string().nullable(),
-  clinic: z.object({ id: z.string(), name: z.string() }).nullable(),
-  deletionStatus: z.enum(['pending', 'done']).nullable(),
+const userSchema = v.object({
+  id: v.string(),
+  email: v.string(),
+  role: v.picklist(['guardian', 'coordinator']),
+  region: v.picklist(['KR', 'other']),
+  district: v.nullable(
+    v.object({
+      code: v.string(),
+      provinceKo: v.string(),
+      provinceEn: v.string(),
+      nameKo: v.string(),
+      nameEn: v.string(),
+    }),
+  ),
+  language: v.picklist(['en', 'ko']),
+  timeZone: v.string(),
+  pushToken: v.nullable(v.string()),
+  clinic: v.nullable(v.object({ id: v.string(), name: v.string() })),
+  deletionStatus: v.nullable(v.picklist(['pending', 'done'])),
   createdAt: instant,
 });
 
-const completedTestSchema = z.object({
-  id: z.string(),
-  childId: z.string(),
-  status: z.literal('completed'),
+const completedTestSchema = v.object({
+  id: v.string(),
+  childId: v.string(),
+  status: v.literal('completed'),
   startedAt: instant,
   finishedAt: instant,
-  withGlasses: z.boolean(),
-  ageYears: z.number(),
+  withGlasses: v.boolean(),
+  ageYears: v.number(),
   rightAcuity: acuity,
   leftAcuity: acuity,
-  outcome: z.enum(['normal', 'recheck', 'refer']),
-  outcomeReasons: z.array(
-    z.enum([
+  outcome: v.picklist(['normal', 'recheck', 'refer']),
+  outcomeReasons: v.array(
+    v.picklist([
       'rightEyeLow',
       'leftEyeLow',
       'gap',
@@ -50,46 +50,48 @@ const completedTestSchema = z.object({
       'leftEyeBorderline',
     ]),
   ),
-  warnings: z.array(z.enum(['drop', 'gap'])),
-  warning: z.enum(['none', 'drop', 'gap']),
-  droppedEyes: z.array(z.enum(['R', 'L'])),
-  previousTest: z
-    .object({ finishedAt: instant, rightAcuity: acuity, leftAcuity: acuity })
-    .nullable(),
+  warnings: v.array(v.picklist(['drop', 'gap'])),
+  warning: v.picklist(['none', 'drop', 'gap']),
+  droppedEyes: v.array(v.picklist(['R', 'L'])),
+  previousTest: v.nullable(
+    v.object({ finishedAt: instant, rightAcuity: acuity, leftAcuity: acuity }),
+  ),
   referralThreshold: acuity,
-  minDistanceM: z.number().nullable(),
-  maxDistanceM: z.number().nullable(),
+  minDistanceM: v.nullable(v.number()),
+  maxDistanceM: v.nullable(v.number()),
   rightLevels: levelResults,
   leftLevels: levelResults,
-  symptoms: z.array(z.enum(['eyeTurn', 'whitePupil', 'squinting', 'headTilt'])),
-  distanceMethod: z.enum(['formula', 'calibrated']),
-  screenMethod: z.enum(['device', 'calibrated']),
-  nextDueDate: z.iso.date().nullable(),
+  symptoms: v.array(
+    v.picklist(['eyeTurn', 'whitePupil', 'squinting', 'headTilt']),
+  ),
+  distanceMethod: v.picklist(['formula', 'calibrated']),
+  screenMethod: v.picklist(['device', 'calibrated']),
+  nextDueDate: v.nullable(v.pipe(v.string(), v.isoDate())),
 });
 
-const childSchema = z.object({
-  id: z.string(),
-  name: z.string().min(1),
-  birthDate: z.iso.date(),
-  sex: z.enum(['female', 'male']).nullable(),
-  wearsGlasses: z.boolean(),
-  cycleMonths: z.literal([3, 6, 12]),
-  nextDueDate: z.iso.date(),
-  latestCompletedTest: completedTestSchema.nullable(),
+const childSchema = v.object({
+  id: v.string(),
+  name: v.pipe(v.string(), v.nonEmpty()),
+  birthDate: v.pipe(v.string(), v.isoDate()),
+  sex: v.nullable(v.picklist(['female', 'male'])),
+  wearsGlasses: v.boolean(),
+  cycleMonths: v.picklist([3, 6, 12]),
+  nextDueDate: v.pipe(v.string(), v.isoDate()),
+  latestCompletedTest: v.nullable(completedTestSchema),
   createdAt: instant,
 });
 
-const reminderSchema = z.object({
-  id: z.string(),
-  childId: z.string(),
-  kind: z.enum(['due7d', 'due0d', 'appt24h']),
+const reminderSchema = v.object({
+  id: v.string(),
+  childId: v.string(),
+  kind: v.picklist(['due7d', 'due0d', 'appt24h']),
   sendAt: instant,
-  appointmentId: z.string().nullable(),
+  appointmentId: v.nullable(v.string()),
 });
 
-export const cacheSchema = z.object({
+export const cacheSchema = v.object({
   user: userSchema,
-  children: z.array(childSchema).nullable(),
-  testsByChildId: z.record(z.string(), z.array(completedTestSchema)),
-  reminders: z.array(reminderSchema).nullable(),
+  children: v.nullable(v.array(childSchema)),
+  testsByChildId: v.record(v.string(), v.array(completedTestSchema)),
+  reminders: v.nullable(v.array(reminderSchema)),
 });

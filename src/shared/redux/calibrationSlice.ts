@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { DistanceCalibration } from '../../domain/distance';
 import { isCalibrationExpired } from '../../domain/distanceCalibration';
@@ -13,18 +13,18 @@ export interface CalibrationState {
   distanceByChildId: Partial<Record<string, DistanceCalibration>>;
 }
 
-const positiveNumber = z.number().positive();
+const positiveNumber = v.pipe(v.number(), v.gtValue(0));
 
-export const calibrationSchema = z.object({
-  screen: z
-    .object({ pixelsPerInch: positiveNumber, shortSidePx: positiveNumber })
-    .nullable(),
-  distanceByChildId: z.record(
-    z.string(),
-    z.object({
+export const calibrationSchema = v.object({
+  screen: v.nullable(
+    v.object({ pixelsPerInch: positiveNumber, shortSidePx: positiveNumber }),
+  ),
+  distanceByChildId: v.record(
+    v.string(),
+    v.object({
       ipdPx: positiveNumber,
-      frameSize: z.object({ width: positiveNumber, height: positiveNumber }),
-      measuredAt: z.iso.datetime(),
+      frameSize: v.object({ width: positiveNumber, height: positiveNumber }),
+      measuredAt: v.pipe(v.string(), v.isoTimestamp()),
     }),
   ),
 });

@@ -1,14 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { isAccountReset } from './accountReset';
 
-export const guidanceSchema = z.object({
-  isMuted: z.boolean(),
-  practicedChildIds: z.array(z.string()),
+export const guidanceSchema = v.object({
+  isMuted: v.boolean(),
+  practicedChildIds: v.array(v.string()),
 });
 
-const initialState: z.infer<typeof guidanceSchema> = {
+const initialState: v.InferOutput<typeof guidanceSchema> = {
   isMuted: false,
   practicedChildIds: [],
 };

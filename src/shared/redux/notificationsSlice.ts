@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { accountApi } from '../../services/api/accountApi';
 import type { NotificationPermission } from '../../services/device/pushGateway';
@@ -15,7 +15,7 @@ interface NotificationsState {
 
 const initialState: NotificationsState = { isEnabled: true, permission: null };
 
-export const notificationsSchema = z.object({ isEnabled: z.boolean() });
+export const notificationsSchema = v.object({ isEnabled: v.boolean() });
 
 export const notificationsSlice = createSlice({
   name: 'notifications',

@@ -1,6 +1,6 @@
 import type { Reducer } from '@reduxjs/toolkit';
 import { type PersistedState, persistReducer } from 'redux-persist';
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 import type { KeyValueStorage } from '../../services/device/keyValueStorage';
 
@@ -9,7 +9,7 @@ interface PersistOptions<State> {
   /** Increment it when a stored value changes its meaning but still fits `schema`. */
   version: number;
   /** Only the keys of this schema are stored. */
-  schema: z.ZodObject & z.ZodType<Partial<State>>;
+  schema: v.GenericSchema<Partial<State>> & { entries: object };
   storage: KeyValueStorage;
 }
 
@@ -24,8 +24,8 @@ export function persistValidated<State extends object>(
     if (stored?._persist?.version !== version) {
       return undefined;
     }
-    const { data } = schema.safeParse(stored);
-    return data && { ...data, _persist: stored._persist };
+    const { success, output } = v.safeParse(schema, stored);
+    return success ? { ...output, _persist: stored._persist } : undefined;
   }
 
   return persistReducer(
@@ -33,7 +33,7 @@ export function persistValidated<State extends object>(
       key,
       version,
       storage,
-      whitelist: Object.keys(schema.shape),
+      whitelist: Object.keys(schema.entries),
       migrate: validateStoredState,
       // A timeout would start with empty state, which then overwrites the stored state.
       timeout: 0,

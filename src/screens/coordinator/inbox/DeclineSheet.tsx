@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Chip } from '../../../components/common/Chip';
 import { ConfirmationSheet } from '../../../components/common/ConfirmationSheet';
@@ -18,12 +18,16 @@ import { type CoordinatorErrorKey, translateFieldError } from '../fieldErrors';
 const MAX_REASON_LENGTH = 200;
 const PRESETS = ['fullyBooked', 'doctorAway', 'needsHospital'] as const;
 
-const declineSchema = z.object({
-  reason: z
-    .string()
-    .trim()
-    .min(1, 'reasonRequired' satisfies CoordinatorErrorKey)
-    .max(MAX_REASON_LENGTH, 'reasonTooLong' satisfies CoordinatorErrorKey),
+const declineSchema = v.object({
+  reason: v.pipe(
+    v.string(),
+    v.trim(),
+    v.nonEmpty('reasonRequired' satisfies CoordinatorErrorKey),
+    v.maxCodePoints(
+      MAX_REASON_LENGTH,
+      'reasonTooLong' satisfies CoordinatorErrorKey,
+    ),
+  ),
 });
 
 interface DeclineSheetProps {
@@ -43,7 +47,7 @@ export function DeclineSheet({
   const [transitionAppointment, { error, isLoading }] =
     useTransitionAppointmentMutation();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(declineSchema),
+    resolver: valibotResolver(declineSchema),
     defaultValues: { reason: '' },
   });
   const { field, fieldState } = useController({ control, name: 'reason' });

@@ -1,7 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
 
 import { ClinicZoneNote } from '../../../components/appointments/ClinicZoneNote';
 import { Button } from '../../../components/common/Button';
@@ -73,12 +74,11 @@ export function WeeklyPatternScreen({
   const [createWeeklySlots, { data: result, error, isLoading }] =
     useCreateWeeklySlotsMutation();
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(weeklyPatternSchema),
+    resolver: valibotResolver(weeklyPatternSchema),
     defaultValues: buildDefaultPattern(),
   });
-  const validPattern = weeklyPatternSchema.safeParse(
-    useWatch({ control }),
-  ).data;
+  const values = useWatch({ control });
+  const validPattern = v.is(weeklyPatternSchema, values) ? values : undefined;
 
   const formFooter = (
     <>

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import {
   countPatternSlots,
   createSlotSchema,
@@ -32,9 +34,13 @@ test.each([
   ['2098-03-10', '24:00', 'timeInvalid'],
   ['2020-03-10', '09:30', 'timeInPast'],
 ])('a slot on %s at %s is refused with %s', (date, time, message) => {
-  const { error } = createSlotSchema(date).safeParse({ time, durationMin: 30 });
+  const { issues } = v.safeParse(
+    createSlotSchema(date),
+    { time, durationMin: 30 },
+    { abortPipeEarly: true },
+  );
 
-  expect(error?.issues).toMatchObject([{ message }]);
+  expect(issues).toMatchObject([{ message }]);
 });
 
 test.each<[string, Partial<PatternValues>, number]>([
@@ -71,7 +77,10 @@ test.each<[string, Partial<PatternValues>]>([
     },
   ],
 ])('a pattern is refused with %s', (message, overrides) => {
-  const { error } = weeklyPatternSchema.safeParse({ ...pattern, ...overrides });
+  const { issues } = v.safeParse(weeklyPatternSchema, {
+    ...pattern,
+    ...overrides,
+  });
 
-  expect(error?.issues).toMatchObject([{ message }]);
+  expect(issues).toMatchObject([{ message }]);
 });

@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { addDays, buildClinicInstant } from '../../../locales/clinicTime';
 import type { CoordinatorErrorKey } from '../fieldErrors';
@@ -27,34 +27,38 @@ function getMinuteOfDay(time: string): number {
   return moment.duration(time).asMinutes();
 }
 
-const timeSchema = z.string().regex(TIME_PATTERN, {
-  error: 'timeInvalid' satisfies CoordinatorErrorKey,
-  abort: true,
-});
+const timeSchema = v.pipe(
+  v.string(),
+  v.regex(TIME_PATTERN, 'timeInvalid' satisfies CoordinatorErrorKey),
+);
 
 /** `date` is the slot's day in Asia/Seoul, as YYYY-MM-DD. */
 export function createSlotSchema(date: string) {
-  return z.object({
-    time: timeSchema.refine(
-      time => moment().isBefore(buildClinicInstant(date, time)),
-      'timeInPast' satisfies CoordinatorErrorKey,
+  return v.object({
+    time: v.pipe(
+      timeSchema,
+      v.check(
+        time => moment().isBefore(buildClinicInstant(date, time)),
+        'timeInPast' satisfies CoordinatorErrorKey,
+      ),
     ),
-    durationMin: z.number(),
+    durationMin: v.number(),
   });
 }
 
-const patternFieldsSchema = z.object({
-  weekdays: z
-    .array(z.number())
-    .min(1, 'weekdayRequired' satisfies CoordinatorErrorKey),
-  timeRanges: z.array(z.object({ startTime: timeSchema, endTime: timeSchema })),
-  durationMin: z.number(),
-  startDate: z.string(),
-  endDate: z.string(),
-  excludedDates: z.array(z.string()),
+const patternFieldsSchema = v.object({
+  weekdays: v.pipe(
+    v.array(v.number()),
+    v.nonEmpty('weekdayRequired' satisfies CoordinatorErrorKey),
+  ),
+  timeRanges: v.array(v.object({ startTime: timeSchema, endTime: timeSchema })),
+  durationMin: v.number(),
+  startDate: v.string(),
+  endDate: v.string(),
+  excludedDates: v.array(v.string()),
 });
 
-export type PatternValues = z.infer<typeof patternFieldsSchema>;
+export type PatternValues = v.InferOutput<typeof patternFieldsSchema>;
 
 function countDays({ startDate, endDate }: PatternValues): number {
   return moment(endDate).diff(startDate, 'days') + 1;
@@ -111,22 +115,33 @@ function findPeriodError(
   return slotCount === 0 ? 'noSlots' : undefined;
 }
 
-export const weeklyPatternSchema = patternFieldsSchema.superRefine(
-  (pattern, context) => {
-    pattern.timeRanges.forEach((_range, index) => {
-      const message = findRangeError(pattern, index);
+/** The issue path that the form maps to the field at `keys`. */
+function buildIssuePath(...keys: (string | number)[]) {
+  return keys.map(key => ({ key })) as [v.IssuePathItem, ...v.IssuePathItem[]];
+}
+
+export const weeklyPatternSchema = v.pipe(
+  patternFieldsSchema,
+  v.rawCheck(({ dataset, addIssue }) => {
+    if (!dataset.typed || dataset.issues) {
+      return;
+    }
+    const pattern = dataset.value;
+    const rangeErrors = pattern.timeRanges.map((_range, index) =>
+      findRangeError(pattern, index),
+    );
+    rangeErrors.forEach((message, index) => {
       if (message) {
-        context.addIssue({
-          code: 'custom',
+        addIssue({
           message,
-          path: ['timeRanges', index, 'endTime'],
+          path: buildIssuePath('timeRanges', index, 'endTime'),
         });
       }
     });
-    // The slot count means nothing while the weekdays or hours are invalid.
-    const message = context.issues.length === 0 && findPeriodError(pattern);
+    // The slot count means nothing while the hours are invalid.
+    const message = !rangeErrors.some(Boolean) && findPeriodError(pattern);
     if (message) {
-      context.addIssue({ code: 'custom', message, path: ['endDate'] });
+      addIssue({ message, path: buildIssuePath('endDate') });
     }
-  },
+  }),
 );

@@ -3,18 +3,18 @@ import notifee, {
   EventType,
   type Notification,
 } from '@notifee/react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { CrashReporter } from '../crashReporter';
 import type { NotificationTarget, PushGateway } from '../pushGateway';
 
-const notificationDataSchema = z.object({
-  childId: z.string(),
-  appointmentId: z.string().optional(),
-  sendAt: z.string(),
+const notificationDataSchema = v.object({
+  childId: v.string(),
+  appointmentId: v.optional(v.string()),
+  sendAt: v.string(),
 });
 
-export type NotificationData = z.infer<typeof notificationDataSchema>;
+export type NotificationData = v.InferOutput<typeof notificationDataSchema>;
 
 /**
  * Registers Notifee's event handlers and returns the subscribe function. Call it
@@ -28,10 +28,13 @@ export function listenForTaps(
   let undeliveredTarget: NotificationTarget | null = null;
 
   function handleTap(notification: Notification | undefined): void {
-    const { data } = notificationDataSchema.safeParse(notification?.data);
+    const data = notification?.data;
+    if (!v.is(notificationDataSchema, data)) {
+      return;
+    }
     // The tap that launches the app arrives as an event and as the initial notification.
-    const key = `${notification?.id}@${data?.sendAt}`;
-    if (!data || handledKeys.has(key)) {
+    const key = `${notification?.id}@${data.sendAt}`;
+    if (handledKeys.has(key)) {
       return;
     }
     handledKeys.add(key);

@@ -5,16 +5,16 @@ import {
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { CrashReporter } from '../crashReporter';
 import type { TokenStorage } from '../tokenStorage';
 
 const service = 'com.chorong.app.session';
 
-const tokensSchema = z.object({
-  accessToken: z.string(),
-  refreshToken: z.string(),
+const tokensSchema = v.object({
+  accessToken: v.string(),
+  refreshToken: v.string(),
 });
 
 export function createTokenStorage(crashReporter: CrashReporter): TokenStorage {
@@ -23,7 +23,7 @@ export function createTokenStorage(crashReporter: CrashReporter): TokenStorage {
     async loadTokens() {
       try {
         const entry = await getGenericPassword({ service });
-        return entry ? tokensSchema.parse(JSON.parse(entry.password)) : null;
+        return entry ? v.parse(tokensSchema, JSON.parse(entry.password)) : null;
       } catch (error) {
         crashReporter.recordError(error);
         return null;
