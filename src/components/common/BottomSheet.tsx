@@ -41,6 +41,8 @@ export function BottomSheet({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
+        // VoiceOver's escape gesture only reaches a native ancestor.
+        collapsable={false}
         onAccessibilityEscape={onDismiss}
         style={styles.scrim}
       >
