@@ -70,6 +70,12 @@ test('reports offline until an unreachable server answers again', async () => {
   expect(reports).toEqual([true, false, true]);
 });
 
+test('reports online while a proxy answers 502 for the server', async () => {
+  fetch.mockResolvedValue({ ok: false, status: 502 });
+
+  expect(await subscribe(WIFI)).toEqual([true]);
+});
+
 test('reads the network state again on foreground', async () => {
   const reports = await subscribe(WIFI);
   getCurrentState.mockResolvedValue(AIRPLANE_MODE);

@@ -22,7 +22,8 @@ export function createConnectivity(apiUrl: string): ConnectivityService {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async response => response.ok,
+    // Any status proves the connection. A proxy's 502 or 429 is a server error, not "Offline".
+    reachabilityTest: async () => true,
     useNativeReachability: false,
   });
 
