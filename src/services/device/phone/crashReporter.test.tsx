@@ -11,6 +11,8 @@ const PERSONAL_VALUES = [
 const PERSONAL_TEXT = PERSONAL_VALUES.join('\n');
 
 const reactNativeHandler = jest.fn();
+const enablePromiseRejectionTracker = jest.fn();
+global.HermesInternal = { enablePromiseRejectionTracker };
 const nativeCrashlytics = {
   isCrashlyticsCollectionEnabled: true,
   isErrorGenerationOnJSCrashEnabled: true,
@@ -73,6 +75,15 @@ describe.each([
 ])('no name, e-mail, token or image in %s reaches a report', (_, build) => {
   test('through recordError', async () => {
     loadCrashReporter().recordError(build());
+
+    expect(await findLeakedValues()).toEqual([]);
+  });
+
+  test('through an unhandled promise rejection', async () => {
+    loadCrashReporter();
+    const [{ onUnhandled }] = enablePromiseRejectionTracker.mock.lastCall;
+
+    onUnhandled(0, build());
 
     expect(await findLeakedValues()).toEqual([]);
   });

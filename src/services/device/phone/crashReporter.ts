@@ -7,6 +7,14 @@ import {
 import type { CrashReporter } from '../crashReporter';
 import { redactError } from './redactError';
 
+/** The part of React Native's `flow/HermesInternalType.js` that its TypeScript types omit. */
+declare const HermesInternal: {
+  enablePromiseRejectionTracker(options: {
+    allRejections: boolean;
+    onUnhandled(id: number, reason: unknown): void;
+  }): void;
+};
+
 const CONSOLE_REPORTER: CrashReporter = {
   recordError: error => console.warn(redactError(error)),
 };
@@ -25,7 +33,16 @@ export function createCrashReporter(): CrashReporter {
     crashlyticsHandler(redactError(error), isFatal),
   );
 
-  return {
+  const reporter: CrashReporter = {
     recordError: error => recordError(crashlytics, redactError(error)),
   };
+
+  // React Native enables this tracker only in debug builds. Crashlytics's own tracker
+  // watches the `promise` package, which Hermes does not use.
+  HermesInternal.enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (_id, reason) => reporter.recordError(reason),
+  });
+
+  return reporter;
 }
