@@ -23,6 +23,7 @@ const report = {
 };
 
 beforeEach(() => jest.resetAllMocks());
+afterEach(() => jest.useRealTimers());
 
 test('writes the bytes unchanged', async () => {
   await fileSharing.shareFile(report);
@@ -42,6 +43,18 @@ test('opens the share sheet so that cancelling is not an error', async () => {
     type: 'application/pdf',
     failOnCancel: false,
   });
+});
+
+test("on iOS, resolves only after the share sheet's dismissal animation", async () => {
+  jest.useFakeTimers();
+  const onClosed = jest.fn();
+
+  fileSharing.shareFile(report).then(onClosed);
+
+  await jest.advanceTimersByTimeAsync(500);
+  expect(onClosed).not.toHaveBeenCalled();
+  await jest.runAllTimersAsync();
+  expect(onClosed).toHaveBeenCalled();
 });
 
 test('replaces reserved characters in the file name', async () => {

@@ -1,4 +1,5 @@
 import { fromByteArray } from 'base64-js';
+import { Platform } from 'react-native';
 import { FileSystem } from 'react-native-file-access';
 import Share from 'react-native-share';
 import { v4 as createUuid } from 'uuid';
@@ -8,6 +9,13 @@ import { TEMPORARY_DIRECTORY } from './temporaryFiles';
 
 /** Path separators, and the characters that a file URL or a receiving app rejects. */
 const RESERVED_CHARACTER_PATTERN = /[\s/\\:*?"<>|#%]/g;
+
+/**
+ * After a cancelled activity, such as Mail, react-native-share starts dismissing the share
+ * sheet and resolves at once. UIKit ignores the dismissal of a Modal under the sheet until
+ * that animation ends, which would leave the Modal on screen with no way to close it.
+ */
+const IOS_DISMISSAL_DURATION_MS = 600;
 
 export const fileSharing: FileSharingService = {
   async shareFile({ fileName, mimeType, content }) {
@@ -27,5 +35,10 @@ export const fileSharing: FileSharingService = {
       type: mimeType,
       failOnCancel: false,
     });
+    if (Platform.OS === 'ios') {
+      await new Promise<void>(resolve =>
+        setTimeout(resolve, IOS_DISMISSAL_DURATION_MS),
+      );
+    }
   },
 };
