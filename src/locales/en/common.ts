@@ -26,7 +26,7 @@ export const common = {
     dismiss: 'Keep editing',
   },
   eye: { R: 'Right eye', L: 'Left eye' },
-  offline: { title: 'Offline', detail: 'Showing saved details' },
+  offline: { title: 'Offline', detail: 'Check your connection' },
   outcome: { normal: 'Normal', recheck: 'Recheck', refer: 'Refer' },
   recovery: {
     title: 'Something went wrong',

@@ -29,7 +29,7 @@ export const common: Translation<typeof english> = {
     dismiss: '계속 입력하기',
   },
   eye: { R: '오른쪽 눈', L: '왼쪽 눈' },
-  offline: { title: '오프라인', detail: '저장된 내용을 보여 드려요' },
+  offline: { title: '오프라인', detail: '인터넷 연결을 확인해 주세요' },
   outcome: { normal: '정상', recheck: '재검사', refer: '진료 권장' },
   recovery: {
     title: '문제가 생겼어요',
