@@ -19,5 +19,5 @@ export const layoutStyles = StyleSheet.create({
     gap: spacing.sm,
   },
   grow: { flexGrow: 1 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
 });
