@@ -5,7 +5,8 @@ from importlib import import_module
 from channels.routing import ProtocolTypeRouter
 from django.conf import settings
 from django.core.asgi import get_asgi_application
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+
+from chorong.common.body_limit import JsonBodyLimitMiddleware
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
 
@@ -17,7 +18,7 @@ from chorong.events.routing import websocket_router  # noqa: E402
 application = ProtocolTypeRouter(
     {
         # Django buffers a whole request body before its own middleware runs.
-        "http": RequestBodyLimitMiddleware(
+        "http": JsonBodyLimitMiddleware(
             django_application,  # type: ignore[arg-type]
             max_body_size=settings.MAX_REQUEST_BODY_BYTES,
         ),

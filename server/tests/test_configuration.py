@@ -1,3 +1,4 @@
+import json
 import re
 
 from channels.testing import HttpCommunicator
@@ -15,7 +16,16 @@ async def test_oversized_body_is_refused_before_it_is_read():
 
     response = await communicator.get_response(timeout=10)
 
-    assert response["status"] == 413
+    assert (response["status"], json.loads(response["body"])["code"]) == (413, "request_too_large")
+
+
+async def test_oversized_body_without_a_declared_length_is_refused():
+    body = bytes(settings.MAX_REQUEST_BODY_BYTES + 1)
+    communicator = HttpCommunicator(application, "POST", "/auth/code", body)
+
+    response = await communicator.get_response(timeout=10)
+
+    assert (response["status"], json.loads(response["body"])["code"]) == (413, "request_too_large")
 
 
 def test_every_scheduled_task_exists():

@@ -44,7 +44,7 @@ def store_frame(
     eye: str,
     captured_at: datetime,
 ) -> EyeCheckFrame:
-    """Store a crop of the face with its analysis. Idempotent on `frame_id`."""
+    """Store the analysis, and a crop if there is exactly one face. Idempotent on `frame_id`."""
     get_object_or_404(get_guardian_tests(guardian), id=test_id)
     analysis, cropped_jpeg = get_analyzer_pool().run_job(
         lambda analyzer: _analyze_and_crop(analyzer, jpeg, focal_length_px)
@@ -71,7 +71,7 @@ def store_frame(
         )
     if frame.test_id != test_id:
         raise IdConflictError
-    return _write_frame_file(frame_id=frame_id, jpeg=cropped_jpeg)
+    return _write_frame_file(frame_id=frame_id, jpeg=cropped_jpeg) if cropped_jpeg else frame
 
 
 def read_frame_file(frame: EyeCheckFrame) -> bytes | None:
@@ -117,13 +117,14 @@ def _write_frame_file(*, frame_id: UUID, jpeg: bytes) -> EyeCheckFrame:
 
 def _analyze_and_crop(
     analyzer: FrameAnalyzer, jpeg: bytes, focal_length_px: float | None
-) -> tuple[FrameAnalysis, bytes]:
+) -> tuple[FrameAnalysis, bytes | None]:
     """Return the analysis and a new JPEG, which is built from pixels alone and has no EXIF."""
     pixels = decode_frame(jpeg)
     analysis = analyzer.analyze_frame(pixels, focal_length_px)
-    image = Image.fromarray(pixels)
-    if analysis.face_bounding_box:
-        image = _crop_face(image, analysis.face_bounding_box)
+    # Any other image could show the room or another person, to which nobody has consented.
+    if analysis.face_bounding_box is None or analysis.face_count > 1:
+        return analysis, None
+    image = _crop_face(Image.fromarray(pixels), analysis.face_bounding_box)
     image.thumbnail((MAX_STORED_SIDE_PX, MAX_STORED_SIDE_PX))
     output = BytesIO()
     image.save(output, "JPEG", quality=JPEG_QUALITY)

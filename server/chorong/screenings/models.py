@@ -25,6 +25,7 @@ from chorong.screenings.choices import (
 )
 
 FRAME_RETENTION = timedelta(days=30)
+INACTIVITY_TIMEOUT = timedelta(minutes=15)
 
 
 class VisionTestQuerySet(models.QuerySet["VisionTest"]):
@@ -43,6 +44,8 @@ class VisionTest(UuidModel):
     )
     started_at = models.DateTimeField(default=timezone.now)
     last_activity_at = models.DateTimeField(default=timezone.now)
+    # False when the server abandoned the test, which can then still be completed.
+    is_abandoned_by_guardian = models.BooleanField(default=False)
     with_glasses = models.BooleanField()
     age_years = models.PositiveSmallIntegerField()
     symptoms = ArrayField(models.CharField(max_length=10, choices=Symptom), default=list)
@@ -98,6 +101,12 @@ class VisionTest(UuidModel):
 
     def __str__(self) -> str:
         return str(self.id)
+
+    @property
+    def is_active(self) -> bool:
+        """In progress and within INACTIVITY_TIMEOUT, even when the abandonment job is late."""
+        idle_time = timezone.now() - self.last_activity_at
+        return self.status == VisionTestStatus.IN_PROGRESS and idle_time < INACTIVITY_TIMEOUT
 
     @property
     def correct_counts(self) -> dict[Eye, list[int]]:
@@ -156,6 +165,7 @@ class EyeCheckFrame(UuidModel):
     captured_at = models.DateTimeField()
     expires_at = models.DateTimeField(db_index=True)
     # The row is committed before its file is written, so that no file is ever without a row.
+    # It stays false for an upload that does not show exactly one face.
     is_stored = models.BooleanField(default=False)
 
     objects = EyeCheckFrameQuerySet.as_manager()

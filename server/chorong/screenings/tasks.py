@@ -1,14 +1,11 @@
-from datetime import timedelta
-
 from celery import shared_task
 from django.utils import timezone
 
 from chorong.common.errors import ApiError
 from chorong.screenings.choices import VisionTestStatus
 from chorong.screenings.frames import delete_frames
-from chorong.screenings.models import EyeCheckFrame, VisionTest
+from chorong.screenings.models import INACTIVITY_TIMEOUT, EyeCheckFrame, VisionTest
 
-INACTIVITY_TIMEOUT = timedelta(minutes=15)
 FRAME_BATCH_SIZE = 100
 
 

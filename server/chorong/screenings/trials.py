@@ -14,7 +14,7 @@ from chorong.common.errors import FieldErrorCode, IdConflictError
 from chorong.screenings import scoring
 from chorong.screenings.models import Trial, VisionTest
 from chorong.screenings.scoring import TRIALS_PER_LEVEL
-from chorong.screenings.services import check_in_progress, lock_test
+from chorong.screenings.services import check_accepts_trials, lock_test
 
 
 @dataclass(frozen=True)
@@ -43,12 +43,14 @@ def record_trials(*, guardian: User, test_id: UUID, trials: Sequence[TrialInput]
         if any(trial.id in stored_trials for trial in level_trials):
             _check_repeated_level(test, level_trials, stored_trials)
         else:
-            check_in_progress(test)
+            check_accepts_trials(test)
             new_rows += _append_level(test, level_trials, offset)
 
     if new_rows:
         Trial.objects.bulk_create(new_rows)
-        test.last_activity_at = timezone.now()
+        # A late upload is not activity: last_activity_at dates the test on its completion.
+        if test.is_active:
+            test.last_activity_at = timezone.now()
         test.save(update_fields=["right_correct_counts", "left_correct_counts", "last_activity_at"])
 
 

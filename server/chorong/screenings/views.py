@@ -15,6 +15,7 @@ from chorong.accounts.views import GuardianView
 from chorong.common.serializers import validate_input
 from chorong.screenings import services
 from chorong.screenings.analyzer_pool import analyze_jpeg
+from chorong.screenings.completion import complete_test
 from chorong.screenings.frames import store_frame
 from chorong.screenings.models import VisionTest
 from chorong.screenings.report.document import render_report
@@ -82,8 +83,11 @@ class RecordTrialsView(GuardianView):
 class CompleteTestView(GuardianView):
     @extend_schema(operation_id="complete_test", request=None, responses=VisionTestSerializer)
     def post(self, request: Request, pk: UUID) -> Response:
-        """Score the stored trials. Idempotent."""
-        test = services.complete_test(guardian=self.guardian, test_id=pk)
+        """Score the stored trials. Idempotent.
+
+        A test that the server abandoned can receive trials and be completed for 30 days.
+        """
+        test = complete_test(guardian=self.guardian, test_id=pk)
         return Response(VisionTestSerializer(test).data)
 
 
@@ -138,7 +142,10 @@ class StoreFrameView(FrameUploadView):
         responses={201: EyeCheckFrameSerializer},
     )
     def post(self, request: Request, pk: UUID) -> Response:
-        """Store a crop of the face for 30 days. Idempotent on `id`."""
+        """Store a crop of the face for 30 days. Idempotent on `id`.
+
+        Unless the upload shows exactly one face, only its analysis is stored.
+        """
         values = validate_input(StoreFrameSerializer, request.data)
         frame = store_frame(
             guardian=self.guardian,

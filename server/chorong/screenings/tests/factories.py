@@ -12,9 +12,10 @@ from PIL import Image
 from chorong.children.tests.factories import ChildFactory
 from chorong.common.serializers import validate_input
 from chorong.screenings.choices import Eye, EyeCovered, Outcome, VisionTestStatus
+from chorong.screenings.completion import complete_test
 from chorong.screenings.models import FRAME_RETENTION, EyeCheckFrame, VisionTest
 from chorong.screenings.request_serializers import RecordTrialsSerializer
-from chorong.screenings.services import complete_test, start_test
+from chorong.screenings.services import start_test
 from chorong.screenings.trials import record_trials
 
 DIRECTIONS = ("up", "right", "down", "left", "up")

@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 from chorong.frame_analysis.results import BoundingBox, FrameAnalysis
 
 FACE_BOX = BoundingBox(x=40, y=50, width=40, height=50)
@@ -13,6 +15,11 @@ class FaceFindingAnalyzer:
             face_count=1,
             is_underexposed=False,
         )
+
+
+class TwoFaceAnalyzer(FaceFindingAnalyzer):
+    def analyze_frame(self, image, focal_length_px):
+        return replace(super().analyze_frame(image, focal_length_px), face_count=2)
 
 
 class EmptyRoomAnalyzer:

@@ -60,12 +60,17 @@ def test_only_the_face_and_its_margin_are_stored(guardian_client, started_test):
     assert open_stored_image().size == (80, 90)
 
 
-def test_frame_without_a_face_is_downscaled(guardian_client, started_test, settings):
-    settings.FRAME_ANALYZER_CLASS = "chorong.screenings.tests.fakes.EmptyRoomAnalyzer"
+@pytest.mark.parametrize("analyzer_name", ["EmptyRoomAnalyzer", "TwoFaceAnalyzer"])
+def test_no_image_is_stored_without_exactly_one_face(
+    guardian_client, started_test, settings, analyzer_name
+):
+    settings.FRAME_ANALYZER_CLASS = f"chorong.screenings.tests.fakes.{analyzer_name}"
 
-    upload_frame(guardian_client, started_test, build_jpeg((1080, 1920)))
+    response = upload_frame(guardian_client, started_test)
 
-    assert open_stored_image().size == (288, 512)
+    assert response.status_code == 201
+    assert not default_storage.exists(EyeCheckFrame.objects.get().storage_key)
+    assert not EyeCheckFrame.objects.filter_available().exists()
 
 
 def test_metadata_is_stripped(guardian_client, started_test):

@@ -158,3 +158,16 @@ def test_analysis_and_trials_count_as_activity(
     abandon_inactive_tests()
 
     assert get_status(started_test) == "inProgress"
+
+
+def test_birth_date_corrected_during_a_test_sets_the_threshold(guardian_client, child):
+    correct_birth_date = child.birth_date
+    wrong_birth_date = correct_birth_date + timedelta(days=2 * 365)
+    guardian_client.patch(f"/children/{child.id}", {"birthDate": wrong_birth_date})
+    test_id = start_test(guardian_client, child).json()["id"]
+    guardian_client.patch(f"/children/{child.id}", {"birthDate": correct_birth_date})
+    guardian_client.post(f"/tests/{test_id}/trials", {"trials": build_trials(0.5, 0.5)})
+
+    body = guardian_client.post(f"/tests/{test_id}/complete").json()
+
+    assert (body["ageYears"], body["outcome"]) == (6, "refer")
