@@ -1268,7 +1268,10 @@ paths:
   /tests/{id}/complete:
     post:
       operationId: completeTest
-      description: Score the stored trials. Idempotent.
+      description: |-
+        Score the stored trials. Idempotent.
+
+        A test that the server abandoned can receive trials and be completed for 30 days.
       parameters:
       - in: path
         name: id
@@ -1294,7 +1297,10 @@ paths:
   /tests/{id}/frames:
     post:
       operationId: storeFrame
-      description: Store a crop of the face for 30 days. Idempotent on `id`.
+      description: |-
+        Store a crop of the face for 30 days. Idempotent on `id`.
+
+        Unless the upload shows exactly one face, only its analysis is stored.
       parameters:
       - in: path
         name: id
@@ -1676,6 +1682,10 @@ components:
           type: string
           format: uuid
           readOnly: true
+        guardianId:
+          type: string
+          format: uuid
+          readOnly: true
         name:
           type: string
           readOnly: true
@@ -1712,6 +1722,7 @@ components:
       - birthDate
       - createdAt
       - cycleMonths
+      - guardianId
       - id
       - latestCompletedTest
       - name
@@ -2028,10 +2039,11 @@ components:
             $ref: '#/components/schemas/WarningKind'
           readOnly: true
         warning:
-          allOf:
-          - $ref: '#/components/schemas/PrimaryWarning'
           readOnly: true
           description: '`drop` outranks `gap`.'
+          oneOf:
+          - $ref: '#/components/schemas/PrimaryWarning'
+          - $ref: '#/components/schemas/Null'
         droppedEyes:
           type: array
           items:
@@ -2599,6 +2611,11 @@ components:
           type: string
           format: date-time
           readOnly: true
+        sent:
+          type: boolean
+          description: Whether `send_at` has passed. The phone shows the notification
+            and reports nothing.
+          readOnly: true
         appointmentId:
           type:
           - string
@@ -2611,6 +2628,7 @@ components:
       - id
       - kind
       - sendAt
+      - sent
     ReminderKind:
       enum:
       - due7d
@@ -2861,6 +2879,10 @@ components:
           type: string
           format: uuid
           readOnly: true
+        testId:
+          type: string
+          format: uuid
+          readOnly: true
         eye:
           allOf:
           - $ref: '#/components/schemas/Eye'
@@ -2892,6 +2914,7 @@ components:
       - eye
       - id
       - level
+      - testId
     TrialInputRequest:
       type: object
       properties:
@@ -2957,6 +2980,12 @@ components:
           - string
           - 'null'
           readOnly: true
+        clinicId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+          readOnly: true
         clinic:
           oneOf:
           - $ref: '#/components/schemas/UserClinic'
@@ -2973,6 +3002,7 @@ components:
           readOnly: true
       required:
       - clinic
+      - clinicId
       - createdAt
       - deletionStatus
       - district
@@ -3076,10 +3106,11 @@ components:
             $ref: '#/components/schemas/WarningKind'
           readOnly: true
         warning:
-          allOf:
-          - $ref: '#/components/schemas/PrimaryWarning'
           readOnly: true
           description: '`drop` outranks `gap`.'
+          oneOf:
+          - $ref: '#/components/schemas/PrimaryWarning'
+          - $ref: '#/components/schemas/Null'
         droppedEyes:
           type: array
           items:

@@ -3,6 +3,7 @@
 import logging
 from io import StringIO
 from smtplib import SMTPRecipientsRefused
+from unittest import mock
 
 import pytest
 from django.db import transaction
@@ -10,7 +11,7 @@ from django.db import transaction
 from chorong.accounts.sessions import create_session
 from chorong.children.models import Child
 from chorong.common.log_formatting import RedactingFormatter
-from chorong.common.tasks import deliver_mail
+from chorong.outbox.tasks import send_queued_mail
 from chorong.screenings.tests.requests import analyze_frame
 
 CHILD_NAME = "Seo-yeon"
@@ -59,13 +60,11 @@ def test_refused_sign_in_mail_does_not_name_the_address(
     assert guardian.email not in log_output.getvalue()
 
 
-def test_failed_task_does_not_quote_its_exception(log_output, refuse_mail):
-    deliver_mail.delay(
-        template_prefix="privacy/account_deleted", email="parent@example.com", language="en"
-    )
+def test_failed_task_does_not_quote_its_exception(log_output):
+    with mock.patch("chorong.outbox.tasks._delete_obsolete_mail", side_effect=KeyError(CHILD_NAME)):
+        send_queued_mail.delay()
 
-    assert "deliver_mail" in log_output.getvalue()
-    assert "parent@example.com" not in log_output.getvalue()
+    assert "send_queued_mail" in log_output.getvalue()
     assert CHILD_NAME not in log_output.getvalue()
 
 

@@ -16,6 +16,7 @@ export function buildUser(overrides: Partial<User> = {}): User {
     language: 'en',
     timeZone: 'Asia/Seoul',
     pushToken: null,
+    clinicId: null,
     clinic: null,
     deletionStatus: null,
     createdAt: '2025-01-01T00:00:00Z',
@@ -28,6 +29,7 @@ export function buildCoordinator(overrides: Partial<User> = {}): User {
     email: 'coordinator@example.com',
     role: 'coordinator',
     district: null,
+    clinicId: 'clinic-1',
     clinic: { id: 'clinic-1', name: 'Example Eye Clinic' },
     ...overrides,
   });

@@ -6,6 +6,7 @@ import type { Child } from '../../src/services/api/types';
 export function buildChild(overrides: Partial<Child> = {}): Child {
   return {
     id: 'child-1',
+    guardianId: 'user-1',
     name: 'Harin',
     birthDate: moment().subtract({ years: 6, months: 2 }).format('YYYY-MM-DD'),
     sex: null,

@@ -9,6 +9,7 @@ export function buildReminder(overrides: Partial<Reminder> = {}): Reminder {
     childId: 'child-1',
     kind: 'due0d',
     sendAt: moment().add(30, 'days').toISOString(),
+    sent: false,
     appointmentId: null,
     ...overrides,
   };

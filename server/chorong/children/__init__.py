@@ -1,0 +1,1 @@
+"""Children, their due dates and their reminders."""

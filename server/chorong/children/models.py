@@ -1,5 +1,6 @@
 from django.db import models
 from django.db.models import Q
+from django.utils import timezone
 
 from chorong.accounts.models import User
 from chorong.common.models import UuidModel
@@ -68,3 +69,8 @@ class Reminder(UuidModel):
 
     def __str__(self) -> str:
         return f"{self.kind} at {self.send_at}"
+
+    @property
+    def sent(self) -> bool:
+        """Whether `send_at` has passed. The phone shows the notification and reports nothing."""
+        return self.send_at <= timezone.now()

@@ -1,0 +1,1 @@
+"""The API's conventions: errors, parsing, pagination, permissions and logging."""

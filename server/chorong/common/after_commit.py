@@ -25,8 +25,8 @@ def _run_after_commit(callback: Callable[[], object]) -> None:
     transaction.on_commit(run_callback)
 
 
-def enqueue_after_commit(task: "Task[Any, Any]", *args: object, **kwargs: object) -> None:
-    _run_after_commit(lambda: task.delay(*args, **kwargs))
+def enqueue_after_commit(task: "Task[Any, Any]", *args: object) -> None:
+    _run_after_commit(lambda: task.delay(*args))
 
 
 def publish_after_commit(group: str, message: dict[str, Any]) -> None:

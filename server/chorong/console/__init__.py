@@ -1,0 +1,1 @@
+"""The operator console, a Django admin site for clinics and coordinators."""

@@ -2,9 +2,8 @@ from django.db import transaction
 
 from chorong.accounts.models import User
 from chorong.accounts.sessions import revoke_user_sessions
-from chorong.common.after_commit import enqueue_after_commit
 from chorong.common.roles import Role
-from chorong.common.tasks import deliver_mail
+from chorong.outbox.services import queue_mail
 
 
 @transaction.atomic
@@ -14,12 +13,7 @@ def invite_coordinator(*, coordinator: User) -> None:
     coordinator.is_active = True
     coordinator.set_unusable_password()
     coordinator.save()
-    enqueue_after_commit(
-        deliver_mail,
-        template_prefix="console/invitation",
-        email=coordinator.email,
-        language=coordinator.language,
-    )
+    queue_mail(recipient=coordinator, template_prefix="console/invitation")
 
 
 @transaction.atomic

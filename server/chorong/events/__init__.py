@@ -1,0 +1,1 @@
+"""Change events that open apps receive over a WebSocket."""

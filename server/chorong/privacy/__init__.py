@@ -1,0 +1,1 @@
+"""Deletion of a child or an account."""

@@ -1,3 +1,4 @@
+import unicodedata
 from datetime import date
 from typing import Any
 
@@ -17,6 +18,8 @@ from chorong.privacy.models import DeletionStatus
 from chorong.screenings.serializers import VisionTestSerializer
 
 MIN_BIRTH_DATE = date(1900, 1, 1)
+# Unicode general categories: format characters, nonspacing marks and spaces.
+INVISIBLE_CATEGORIES = ("Cf", "Mn", "Zs")
 
 
 class UserClinicSerializer(serializers.ModelSerializer[Clinic]):
@@ -29,6 +32,7 @@ class UserClinicSerializer(serializers.ModelSerializer[Clinic]):
 class UserSerializer(serializers.ModelSerializer[User]):
     role = serializers.ChoiceField(APP_ROLES, read_only=True)
     district = DistrictSerializer(read_only=True, allow_null=True)
+    clinic_id = serializers.UUIDField(read_only=True, allow_null=True)
     clinic = UserClinicSerializer(read_only=True, allow_null=True)
     deletion_status = serializers.ChoiceField(
         DeletionStatus.choices, source="deletion_request.status", read_only=True, allow_null=True
@@ -45,6 +49,7 @@ class UserSerializer(serializers.ModelSerializer[User]):
             "language",
             "time_zone",
             "push_token",
+            "clinic_id",
             "clinic",
             "deletion_status",
             "created_at",
@@ -69,6 +74,7 @@ class UserUpdateSerializer(serializers.Serializer[Any]):
 
 
 class ChildSerializer(serializers.ModelSerializer[Child]):
+    guardian_id = serializers.UUIDField(read_only=True)
     next_due_date = serializers.SerializerMethodField()
     latest_completed_test = serializers.SerializerMethodField()
 
@@ -76,6 +82,7 @@ class ChildSerializer(serializers.ModelSerializer[Child]):
         model = Child
         fields = (
             "id",
+            "guardian_id",
             "name",
             "birth_date",
             "sex",
@@ -104,6 +111,15 @@ class ChildUpdateSerializer(serializers.Serializer[Any]):
     wears_glasses = serializers.BooleanField()
     cycle_months = serializers.ChoiceField(CycleMonths.choices, required=False)
 
+    def validate_name(self, name: str) -> str:
+        if any(unicodedata.category(character) == "Cc" for character in name):
+            raise serializers.ValidationError("Must not contain a line break or control character.")
+        if all(unicodedata.category(character) in INVISIBLE_CATEGORIES for character in name):
+            raise serializers.ValidationError(
+                "Must have a visible character.", FieldErrorCode.BLANK
+            )
+        return name
+
     def validate_birth_date(self, birth_date: date) -> date:
         if birth_date > self.context["guardian"].get_local_date(timezone.now()):
             raise serializers.ValidationError(
@@ -125,5 +141,5 @@ class ReminderSerializer(serializers.ModelSerializer[Reminder]):
 
     class Meta:
         model = Reminder
-        fields = ("id", "child_id", "kind", "send_at", "appointment_id")
+        fields = ("id", "child_id", "kind", "send_at", "sent", "appointment_id")
         read_only_fields = fields

@@ -1,0 +1,1 @@
+"""Vision tests: trials, scoring, eye-check frames and the PDF report."""

@@ -97,17 +97,20 @@ class VisionTestSerializer(serializers.ModelSerializer[VisionTest]):
         )
         read_only_fields = fields
 
-    @extend_schema_field(serializers.ChoiceField(PrimaryWarning.choices))
-    def get_warning(self, test: VisionTest) -> str:
+    @extend_schema_field(serializers.ChoiceField(PrimaryWarning.choices, allow_null=True))
+    def get_warning(self, test: VisionTest) -> str | None:
+        if test.outcome is None:
+            return None
         return str(test.warnings[0]) if test.warnings else PrimaryWarning.NONE
 
 
 class TrialSerializer(serializers.ModelSerializer[Trial]):
+    test_id = serializers.UUIDField(read_only=True)
     level = serializers.FloatField(read_only=True)
 
     class Meta:
         model = Trial
-        fields = ("id", "eye", "level", "direction", "answer", "correct", "distance_m")
+        fields = ("id", "test_id", "eye", "level", "direction", "answer", "correct", "distance_m")
         read_only_fields = fields
 
 

@@ -28,6 +28,7 @@ INSTALLED_APPS = [
     "chorong.common",
     "chorong.clinics",
     "chorong.accounts",
+    "chorong.outbox",
     "chorong.children",
     "chorong.screenings",
     "chorong.events",
@@ -119,6 +120,10 @@ CELERY_BEAT_SCHEDULE = {
     "complete-finished-appointments": {
         "task": "chorong.appointments.tasks.complete_finished_appointments",
         "schedule": timedelta(minutes=1),
+    },
+    "send-queued-mail": {
+        "task": "chorong.outbox.tasks.send_queued_mail",
+        "schedule": timedelta(minutes=5),
     },
     "delete-expired-frames": {
         "task": "chorong.screenings.tasks.delete_expired_frames",

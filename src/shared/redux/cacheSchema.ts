@@ -25,6 +25,7 @@ const userSchema = v.object({
   language: v.picklist(['en', 'ko']),
   timeZone: v.string(),
   pushToken: v.nullable(v.string()),
+  clinicId: v.nullable(v.string()),
   clinic: v.nullable(v.object({ id: v.string(), name: v.string() })),
   deletionStatus: v.nullable(v.picklist(['pending', 'done'])),
   createdAt: instant,
@@ -71,6 +72,7 @@ const completedTestSchema = v.object({
 
 const childSchema = v.object({
   id: v.string(),
+  guardianId: v.string(),
   name: v.pipe(v.string(), v.nonEmpty()),
   birthDate: v.pipe(v.string(), v.isoDate()),
   sex: v.nullable(v.picklist(['female', 'male'])),
@@ -86,6 +88,7 @@ const reminderSchema = v.object({
   childId: v.string(),
   kind: v.picklist(['due7d', 'due0d', 'appt24h']),
   sendAt: instant,
+  sent: v.boolean(),
   appointmentId: v.nullable(v.string()),
 });
 

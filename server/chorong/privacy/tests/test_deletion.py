@@ -37,7 +37,9 @@ def list_files(settings):
     return {path for path in settings.MEDIA_ROOT.rglob("*") if path.is_file()}
 
 
-def test_no_row_and_no_file_of_the_account_is_left(create_client, settings):
+def test_no_row_and_no_file_of_the_account_is_left(
+    create_client, settings, django_capture_on_commit_callbacks
+):
     other_appointment = AppointmentFactory()
     EyeCheckFrameFactory(test=other_appointment.test)
     coordinator_client = create_client(CoordinatorFactory(clinic=other_appointment.clinic))
@@ -54,7 +56,8 @@ def test_no_row_and_no_file_of_the_account_is_left(create_client, settings):
     assert coordinator_client.get(f"/appointments/{appointment.id}").status_code == 200
 
     client.post("/me/deletion")
-    process_deletion_requests()
+    with django_capture_on_commit_callbacks(execute=True):
+        process_deletion_requests()
 
     new_rows = {
         table: rows - tables_before[table]

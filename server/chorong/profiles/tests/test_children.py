@@ -43,6 +43,8 @@ def test_untested_child_stays_due_today(create_client, guardian, child, time_mac
     [
         ({"name": "가" * 31}, {"name": "max_length"}),
         ({"name": "   "}, {"name": "blank"}),
+        ({"name": "\u200b\ufe0f"}, {"name": "blank"}),
+        ({"name": "a\nb"}, {"name": "invalid"}),
         ({"name": "a\x00"}, {"name": "invalid"}),
         ({"birthDate": "2999-01-01"}, {"birthDate": "future_date"}),
         ({"birthDate": "0021-01-01"}, {"birthDate": "min_value"}),

@@ -1,6 +1,5 @@
 """The parts of the report that describe the test itself."""
 
-import unicodedata
 from typing import Any
 
 from reportlab.lib.enums import TA_CENTER
@@ -10,6 +9,7 @@ from chorong.screenings import scoring
 from chorong.screenings.choices import Eye, Outcome, OutcomeReason
 from chorong.screenings.report import theme
 from chorong.screenings.report.formatting import ReportContext, format_acuity, format_logmar
+from chorong.screenings.report.names import build_name
 from chorong.screenings.report.theme import build_caption, build_table, build_text
 
 EYE_CARD_WIDTH = 104
@@ -26,8 +26,7 @@ def build_child_section(context: ReportContext) -> list[Flowable]:
     if child.sex:
         details.append(texts.sexes[child.sex])
     return [
-        # The font has composed Hangul syllables only.
-        build_text(unicodedata.normalize("NFC", child.name), size=18, is_bold=True),
+        *build_name(child.name, texts.code_point_note),
         build_text(" · ".join(details), color=theme.SECONDARY_TEXT),
     ]
 

@@ -20,6 +20,7 @@ class ReportTexts:
     product_name: str
     title: str
     date_format: str
+    code_point_note: str
     birth_date: str
     age: str
     sexes: dict[str, str]
@@ -60,6 +61,7 @@ ENGLISH = ReportTexts(
     product_name="Chorong",
     title="Home vision screening report",
     date_format="{0.day} {0:%b} {0.year}",
+    code_point_note="[U+…] is the Unicode number of a character in the name that this report cannot print.",
     birth_date="Born {date}",
     age="Age {years} at the test",
     sexes={Sex.FEMALE: "Girl", Sex.MALE: "Boy"},
@@ -128,6 +130,7 @@ KOREAN = ReportTexts(
     product_name="초롱",
     title="가정 시력 선별검사 결과지",
     date_format="{0.year}. {0.month}. {0.day}.",
+    code_point_note="[U+…]는 이름에서 이 결과지에 인쇄할 수 없는 글자의 유니코드 번호예요.",
     birth_date="생년월일 {date}",
     age="검사 당시 만 {years}세",
     sexes={Sex.FEMALE: "여아", Sex.MALE: "남아"},

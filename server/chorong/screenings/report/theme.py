@@ -25,6 +25,7 @@ CORNER_RADII = [8, 8, 8, 8]
 
 REGULAR_FONT = "Pretendard-Regular"
 BOLD_FONT = "Pretendard-Bold"
+HANJA_FONT = "DroidSansFallbackFull"
 
 PRIMARY = HexColor("#0F766E")
 TINT = HexColor("#E4F1EF")
@@ -49,20 +50,14 @@ OUTCOME_BACKGROUNDS: dict[str, Color] = {
 
 @cache
 def register_fonts() -> None:
-    for font_name in (REGULAR_FONT, BOLD_FONT):
+    for font_name in (REGULAR_FONT, BOLD_FONT, HANJA_FONT):
         pdfmetrics.registerFont(TTFont(font_name, str(ASSETS_DIRECTORY / f"{font_name}.ttf")))
 
 
-def build_text(
-    text: str,
-    *,
-    size: float = 9.5,
-    color: Color = TEXT,
-    is_bold: bool = False,
-    alignment: Any = TA_LEFT,
-) -> Paragraph:
-    """Return wrapping plain text. It is escaped, because Paragraph parses markup."""
-    style = ParagraphStyle(
+def build_style(
+    *, size: float = 9.5, color: Color = TEXT, is_bold: bool = False, alignment: Any = TA_LEFT
+) -> ParagraphStyle:
+    return ParagraphStyle(
         "text",
         fontName=BOLD_FONT if is_bold else REGULAR_FONT,
         fontSize=size,
@@ -70,7 +65,11 @@ def build_text(
         textColor=color,
         alignment=alignment,
     )
-    return Paragraph(escape(text), style)
+
+
+def build_text(text: str, **style_options: Any) -> Paragraph:
+    """Return wrapping plain text. It is escaped, because Paragraph parses markup."""
+    return Paragraph(escape(text), build_style(**style_options))
 
 
 def build_caption(text: str, *, alignment: Any = TA_LEFT) -> Paragraph:

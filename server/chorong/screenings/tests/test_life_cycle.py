@@ -33,6 +33,7 @@ def test_started_test_has_its_conditions_and_no_result(guardian_client, child):
 
     expected = {"status": "inProgress", "ageYears": 6, "screenMethod": "device", "outcome": None}
     assert body.items() >= (conditions | expected).items()
+    assert body["warning"] is None
 
 
 @pytest.mark.parametrize(

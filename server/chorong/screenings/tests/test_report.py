@@ -81,6 +81,19 @@ def test_markup_in_a_name_stays_text(guardian, guardian_client):
     assert "<b>A & B</i>" in read_report(guardian_client, test)
 
 
+@pytest.mark.parametrize("name", ["金서연 瑞姸", "王小明", "さくら", "Nguyễn Đức", "Мария"])
+def test_name_is_printed_whole(guardian, guardian_client, name):
+    test = CompletedTestFactory(child__guardian=guardian, child__name=name)
+
+    assert f"{name} Born" in read_report(guardian_client, test)
+
+
+def test_character_that_no_font_has_is_printed_as_its_code_point(guardian, guardian_client):
+    test = CompletedTestFactory(child__guardian=guardian, child__name="서연🐰")
+
+    assert "서연[U+1F430] [U+…] is the Unicode number" in read_report(guardian_client, test)
+
+
 @pytest.mark.parametrize("language", ["en", "ko"])
 def test_fullest_report_fits_one_page(guardian, guardian_client, language):
     child = ChildFactory(guardian=guardian, name="별" * 30)
