@@ -15,9 +15,11 @@ from torch import Tensor, nn
 from torch.nn import functional
 
 from chorong.frame_analysis.detection import EYES, SIZE
-from training.batches import Batch, SampleSet
+from training.batches import Batch
 from training.mosaics import draw_mosaic_batch
 from training.optimization import minimize_losses
+from training.synthesis.identities import IdentityGenerator
+from training.synthesis.portraits import load_portraits
 
 # A low rate keeps what the network learned from real photographs.
 LEARNING_RATE = 1e-4
@@ -94,7 +96,7 @@ def compute_detector_losses(logits: Tensor, geometry: Tensor, batch: Batch) -> d
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("converted_path", type=Path, help="the output of convert_detector")
-    parser.add_argument("samples_directory", type=Path)
+    parser.add_argument("faces_directory", type=Path)
     parser.add_argument("output_directory", type=Path)
     parser.add_argument("--step-count", type=int, required=True)
     parser.add_argument("--seed", type=int, default=0)
@@ -102,12 +104,12 @@ def main() -> None:
 
     cv2.setNumThreads(1)
     rng = np.random.default_rng(arguments.seed)
-    samples = SampleSet(arguments.samples_directory)
+    identities = IdentityGenerator(load_portraits(arguments.faces_directory, "training"))
     detector = TrainableDetector(onnx.load(arguments.converted_path))
     optimizer = torch.optim.Adam(detector.parameters(), lr=LEARNING_RATE)
 
     def compute_losses() -> dict[str, Tensor]:
-        batch = draw_mosaic_batch(rng, samples)
+        batch = draw_mosaic_batch(rng, identities)
         return compute_detector_losses(*detector(batch["crop"]), batch)
 
     minimize_losses(compute_losses, [optimizer], arguments.step_count)

@@ -3,18 +3,20 @@
 from dataclasses import dataclass
 
 import numpy as np
+from numpy.typing import ArrayLike, NDArray
 
 from chorong.frame_analysis.crops import Alignment
-from chorong.frame_analysis.networks import EyeEstimates, FaceEstimate
+from chorong.frame_analysis.networks import EyeEstimates, FaceEstimate, compute_probabilities
 from chorong.frame_analysis.results import EyeCovered
 
-MIN_COVERED_PROBABILITY = 0.85
-MAX_UNCOVERED_PROBABILITY = 0.3
-# The face network is the weaker classifier, so it only vetoes what it clearly contradicts.
-FACE_VETO_PROBABILITY = 0.1
+MIN_FACE_PROBABILITY = 0.97
+MIN_COVERED_PROBABILITY = 0.88
+MAX_UNCOVERED_PROBABILITY = 0.2
 MAX_YAW_DEGREES = 27
 MAX_IPD_ERROR = 0.06
 MIN_IPD_PX = 8
+# Bounds a network's certainty, so that one alone cannot outvote the other.
+PROBABILITY_MARGIN = 1e-3
 
 
 @dataclass(frozen=True)
@@ -23,6 +25,13 @@ class FaceMeasurement:
     eyes: EyeEstimates
     detector_score: float
     are_eyes_in_image: bool
+
+
+def is_face(measurement: FaceMeasurement) -> bool:
+    probability = _combine_probabilities(
+        measurement.detector_score, measurement.face.face_probability
+    )
+    return bool(probability >= MIN_FACE_PROBABILITY)
 
 
 def classify_covered_eye(measurement: FaceMeasurement) -> EyeCovered:
@@ -35,12 +44,9 @@ def classify_covered_eye(measurement: FaceMeasurement) -> EyeCovered:
     )
     if not is_measurable:
         return "unclear"
-    is_right_covered, is_left_covered = (eyes.covered_probabilities >= MIN_COVERED_PROBABILITY) & (
-        face.covered_probabilities > FACE_VETO_PROBABILITY
-    )
-    is_right_free, is_left_free = (eyes.covered_probabilities <= MAX_UNCOVERED_PROBABILITY) & (
-        face.covered_probabilities < 1 - FACE_VETO_PROBABILITY
-    )
+    probabilities = _combine_probabilities(eyes.covered_probabilities, face.covered_probabilities)
+    is_right_covered, is_left_covered = probabilities >= MIN_COVERED_PROBABILITY
+    is_right_free, is_left_free = probabilities <= MAX_UNCOVERED_PROBABILITY
     if is_right_covered and is_left_free:
         return "R"
     if is_left_covered and is_right_free:
@@ -53,6 +59,12 @@ def compute_ipd_px(measurement: FaceMeasurement) -> float:
     face, eyes = measurement.face, measurement.eyes
     if classify_covered_eye(measurement) != "none":
         return face.frontal_ipd_px
-    # With both pupils visible, the eye network's positions are the more precise.
+    # With both pupils visible, the eye network gives a second, independent estimate.
     foreshortening = float(np.cos(np.radians(face.yaw_degrees)))
-    return Alignment.from_pupils(eyes.pupils).ipd_px / foreshortening
+    return (face.frontal_ipd_px + Alignment.from_pupils(eyes.pupils).ipd_px / foreshortening) / 2
+
+
+def _combine_probabilities(first: ArrayLike, second: ArrayLike) -> NDArray[np.float64]:
+    """Average two networks' log-odds, so that a contradiction between them yields doubt."""
+    probabilities = np.clip(np.array([first, second]), PROBABILITY_MARGIN, 1 - PROBABILITY_MARGIN)
+    return compute_probabilities(np.log(probabilities / (1 - probabilities)).mean(axis=0))

@@ -16,7 +16,7 @@ EYE_RADIUS_PER_IPD = 0.3
 MAX_WORKING_IPD_PX = 36
 REGION_RADIUS_PER_BOX_SIZE = 1.5
 ALIGNMENT_PASS_COUNT = 2
-MIN_CANDIDATE_PROBABILITY = 0.05
+MIN_CANDIDATE_PROBABILITY = 0.3
 # (scale, is_mirrored) of the views whose estimates are averaged.
 FINAL_VIEWS = ((0.97, False), (0.97, True), (1.03, False), (1.03, True))
 

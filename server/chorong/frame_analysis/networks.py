@@ -38,6 +38,7 @@ class EyeColumns:
 
 
 NOMINAL_PUPILS = np.array([(-0.5, 0.0), (0.5, 0.0)])
+EYE_VIEW_SCALES = (0.9, 1.05)
 
 
 @dataclass(frozen=True)
@@ -104,16 +105,18 @@ class EyeNetwork:
     def estimate_eyes(self, image: NDArray[np.uint8], pupils: Points) -> EyeEstimates:
         """Refine pupils, of which only the visible ones are meaningful in the result."""
         x_axis = pupils[1] - pupils[0]
+        refined_pupils, logits = [], []
         # The left eye is mirrored, so the nose is always on the crop's right.
-        alignments = [Alignment(pupils[0], x_axis), Alignment(pupils[1], x_axis, is_mirrored=True)]
-        outputs = _run_network(self._network, image, alignments, EYE_LAYOUT)
-        refined_pupils = [
-            alignment.convert_to_image(output[EyeColumns.PUPIL_OFFSET])
-            for alignment, output in zip(alignments, outputs, strict=True)
-        ]
-        return EyeEstimates(
-            np.array(refined_pupils), compute_probabilities(outputs[:, EyeColumns.COVERED_LOGIT])
-        )
+        for pupil, is_mirrored in zip(pupils, (False, True), strict=True):
+            views = [Alignment(pupil, x_axis * scale, is_mirrored) for scale in EYE_VIEW_SCALES]
+            outputs = _run_network(self._network, image, views, EYE_LAYOUT)
+            offsets = outputs[:, EyeColumns.PUPIL_OFFSET]
+            positions = [
+                view.convert_to_image(offset) for view, offset in zip(views, offsets, strict=True)
+            ]
+            refined_pupils.append(np.mean(positions, axis=0))
+            logits.append(outputs[:, EyeColumns.COVERED_LOGIT].mean())
+        return EyeEstimates(np.array(refined_pupils), compute_probabilities(np.array(logits)))
 
 
 def _run_network(

@@ -3,19 +3,17 @@
 import numpy as np
 from numpy.typing import NDArray
 
-from chorong.frame_analysis.decisions import FaceMeasurement
+from chorong.frame_analysis.decisions import FaceMeasurement, is_face
 from chorong.frame_analysis.detection import Detection, FaceDetector, extract_square
 from chorong.frame_analysis.measurement import FaceMeasurer
 
-# At this focal length a child's face at 4 m is 13 px wide, about the least the detector finds.
-SEARCH_FOCAL_LENGTH_PX = 450
+# At this focal length a child's face at 4 m is 11 px wide, about the least the detector finds.
+SEARCH_FOCAL_LENGTH_PX = 380
 MAX_SEARCH_PIXELS = 420_000
 # The size to which a tracked crop, a close face's frame and a candidate's surroundings are resized.
-OVERVIEW_SIZE = 128
+OVERVIEW_SIZE = 96
 SURROUNDINGS_PER_BOX_SIZE = 3.5
 MAX_CANDIDATE_COUNT = 4
-MIN_DETECTOR_SCORE = 0.3
-MIN_FACE_PROBABILITY = 0.99
 
 
 class FaceSearch:
@@ -63,7 +61,7 @@ class FaceSearch:
             measurement = self._measurer.measure_face(image, detection)
             if (
                 measurement
-                and _is_face(measurement)
+                and is_face(measurement)
                 and not any(_is_same_face(measurement, face) for face in faces)
             ):
                 faces.append(measurement)
@@ -74,13 +72,6 @@ def compute_search_scale(width: int, height: int, focal_length_px: float) -> flo
     """Return the smallest scale that shows a face at 4 m, within the limit on detector work."""
     scale = SEARCH_FOCAL_LENGTH_PX / max(focal_length_px, SEARCH_FOCAL_LENGTH_PX)
     return min(scale, float(np.sqrt(MAX_SEARCH_PIXELS / (width * height))))
-
-
-def _is_face(measurement: FaceMeasurement) -> bool:
-    return (
-        measurement.detector_score >= MIN_DETECTOR_SCORE
-        and measurement.face.face_probability >= MIN_FACE_PROBABILITY
-    )
 
 
 def _is_same_face(first: FaceMeasurement, second: FaceMeasurement) -> bool:

@@ -59,7 +59,7 @@ def generate_samples(
     """Yield (JPEG, label of LABEL_TYPE) without end."""
     while True:
         identity = identities.generate_identity(rng)
-        options = _generate_head_options(rng)
+        options = generate_head_options(rng)
         is_face = rng.random() > 0.05
         if is_face:
             background = (create_any_texture if rng.random() < 0.6 else create_plain_texture)(
@@ -78,7 +78,7 @@ def _generate_cover(rng: Generator, eye_index: int, placement: Placement) -> Cov
     return Cover(str(style_name), eye_index, placement)
 
 
-def _generate_head_options(rng: Generator) -> HeadOptions:
+def generate_head_options(rng: Generator) -> HeadOptions:
     scenario = rng.choice(len(PLACEMENT_PROBABILITIES), p=list(PLACEMENT_PROBABILITIES.values()))
     first_eye = int(rng.integers(2))
     placements = enumerate(list(PLACEMENT_PROBABILITIES)[scenario])

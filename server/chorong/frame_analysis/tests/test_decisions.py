@@ -17,7 +17,7 @@ def test_doubt_about_either_eye_is_unclear(covered):
     assert classify_covered_eye(build_measurement(covered)) == "unclear"
 
 
-@pytest.mark.parametrize("face_covered", [(0.01, 0.01), (0.99, 0.99)])
+@pytest.mark.parametrize("face_covered", [(0.01, 0.01), (0.99, 0.99), (0.3, 0.01)])
 def test_contradiction_between_the_networks_is_unclear(face_covered):
     assert classify_covered_eye(build_measurement((0.99, 0.01), face_covered)) == "unclear"
 
