@@ -6,6 +6,10 @@ export const errors = {
   service_unavailable:
     'Chorong is unavailable for a moment. Please try again shortly.',
   validation_error: 'Some details weren’t accepted. Please check them.',
+  bad_request:
+    'Chorong couldn’t read that request. Please update the app and try again.',
+  request_too_large: 'That was too large to send.',
+  id_conflict: 'We couldn’t save this. Go back and start again.',
   not_authenticated: 'Please sign in again.',
   permission_denied: 'This account can’t do that.',
   deletion_pending: 'This account is being deleted.',
@@ -19,6 +23,15 @@ export const errors = {
   mail_unavailable: 'We couldn’t send the e-mail. Please try again shortly.',
   age_not_eligible: 'The test is for children aged 3 to 12.',
   test_not_in_progress: 'This test has ended. Please start a new one.',
+  test_not_completed: 'This test has no result.',
+  trials_incomplete: 'Some answers didn’t reach us. Please start a new test.',
+  frame_too_large: 'The camera’s picture was too large to check.',
+  frame_not_jpeg: 'We couldn’t read the camera’s picture. Please try again.',
+  frame_corrupt: 'We couldn’t read the camera’s picture. Please try again.',
+  frame_limit_reached: 'No more photos can be saved for this test.',
+  analyzer_overloaded:
+    'Many families are testing right now. Please try again shortly.',
+  analyzer_failed: 'We couldn’t check the camera’s picture. Please try again.',
   share_failed: 'We couldn’t open the share sheet. Please try again.',
   storage_unavailable: 'Photos are unavailable for a moment.',
   region_not_supported: 'Booking is available in Korea only',

@@ -7,6 +7,10 @@ export const errors: Translation<typeof english> = {
   server_error: '일시적인 문제가 생겼어요. 다시 시도해 주세요.',
   service_unavailable: '지금은 이용할 수 없어요. 잠시 후 다시 시도해 주세요.',
   validation_error: '입력한 내용을 다시 확인해 주세요.',
+  bad_request:
+    '요청을 처리하지 못했어요. 앱을 업데이트한 뒤 다시 시도해 주세요.',
+  request_too_large: '용량이 너무 커서 보내지 못했어요.',
+  id_conflict: '저장하지 못했어요. 뒤로 돌아가 다시 시작해 주세요.',
   not_authenticated: '다시 로그인해 주세요.',
   permission_denied: '이 계정으로는 할 수 없어요.',
   deletion_pending: '삭제가 진행 중인 계정이에요.',
@@ -20,6 +24,16 @@ export const errors: Translation<typeof english> = {
   mail_unavailable: '메일을 보내지 못했어요. 잠시 후 다시 시도해 주세요.',
   age_not_eligible: '만 3세부터 12세까지 검사할 수 있어요.',
   test_not_in_progress: '이미 끝난 검사예요. 새로 시작해 주세요.',
+  test_not_completed: '결과가 없는 검사예요.',
+  trials_incomplete:
+    '일부 응답이 전송되지 않았어요. 검사를 새로 시작해 주세요.',
+  frame_too_large: '카메라 사진이 너무 커서 확인하지 못했어요.',
+  frame_not_jpeg: '카메라 사진을 읽지 못했어요. 다시 시도해 주세요.',
+  frame_corrupt: '카메라 사진을 읽지 못했어요. 다시 시도해 주세요.',
+  frame_limit_reached: '이 검사에는 사진을 더 저장할 수 없어요.',
+  analyzer_overloaded:
+    '지금 검사하는 가족이 많아요. 잠시 후 다시 시도해 주세요.',
+  analyzer_failed: '카메라 사진을 확인하지 못했어요. 다시 시도해 주세요.',
   share_failed: '공유 창을 열지 못했어요. 다시 시도해 주세요.',
   storage_unavailable: '지금은 사진을 불러올 수 없어요.',
   region_not_supported: '예약은 한국에서만 할 수 있어요',

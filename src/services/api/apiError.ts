@@ -6,6 +6,18 @@ const errorBodySchema = v.object({
   fields: v.optional(v.record(v.string(), v.object({ code: v.string() }))),
 });
 
+/** A download's error body arrives as bytes. Error codes are ASCII, so each byte is one character. */
+const binaryErrorBodySchema = v.pipe(
+  v.instance(ArrayBuffer),
+  v.transform(buffer =>
+    Array.from(new Uint8Array(buffer), byte => String.fromCharCode(byte)).join(
+      '',
+    ),
+  ),
+  v.parseJson(),
+  errorBodySchema,
+);
+
 /**
  * A failed request, in a form that the store can hold. `code` is the server's
  * error code, or `network_error`, `timeout` or `server_error`.
@@ -23,7 +35,10 @@ export function toApiError(error: unknown): ApiError {
     return { code: isTimeout ? 'timeout' : 'network_error' };
   }
   // A proxy in front of the API answers in its own format.
-  const body = v.safeParse(errorBodySchema, error.response.data);
+  const body = v.safeParse(
+    v.union([errorBodySchema, binaryErrorBodySchema]),
+    error.response.data,
+  );
   return {
     ...(body.success ? body.output : { code: 'server_error' }),
     status: error.response.status,
