@@ -25,7 +25,10 @@ module.exports = {
     'react-native-skia/jestSetup',
     '@shopify/flash-list/jestSetup',
   ],
-  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/unmountAfterEach.ts',
+    '<rootDir>/test/setup.ts',
+  ],
   testEnvironment: '<rootDir>/test/environment.js',
   // A file's first render also compiles React Native's lazily required modules.
   testTimeout: 120_000,

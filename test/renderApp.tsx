@@ -7,13 +7,12 @@ import { accountApi } from '../src/services/api/accountApi';
 import { baseApi } from '../src/services/api/baseApi';
 import { childrenApi } from '../src/services/api/childrenApi';
 import type { Child, User } from '../src/services/api/types';
-import { type AppStore, createAppStore } from '../src/shared/redux/store';
+import type { AppStore } from '../src/shared/redux/store';
+import { createRestoredStore } from './createRestoredStore';
 import { buildUser } from './factories/account';
 import { buildPage } from './factories/page';
 import { defaultApi } from './fakes/api';
 import { createFakeDevice, type FakeDevice } from './fakes/device';
-
-export const API_URL = 'https://api.test';
 
 type Route = {
   [Name in keyof RouteParams]: { name: Name; params?: RouteParams[Name] };
@@ -29,15 +28,6 @@ interface RenderAppOptions {
   /** Pass the device of an earlier render to simulate a restart. */
   device?: FakeDevice;
 }
-
-const stores: AppStore[] = [];
-
-afterEach(() => {
-  // Cancels RTK Query's eviction timers, which would keep Jest running.
-  stores
-    .splice(0)
-    .forEach(store => store.dispatch(baseApi.util.resetApiState()));
-});
 
 /** Leaves the store as a cold start finds it: the cache is filled and no query has run. */
 async function seedCache(
@@ -68,8 +58,7 @@ export async function renderApp({
   defaultApi.onGet('/reminders').reply(200, buildPage([]));
   defaultApi.onGet('/appointments').reply(200, buildPage([]));
 
-  const { store, persistor } = createAppStore(device, API_URL);
-  stores.push(store);
+  const { store, persistor } = await createRestoredStore(device);
   if (user !== null) {
     await device.tokenStorage.saveTokens({
       accessToken: 'access-token',

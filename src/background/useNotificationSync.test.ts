@@ -167,7 +167,7 @@ test('keeps what is scheduled while the reminders cannot be loaded', async () =>
 
 test('restores lost notifications from the cache after an offline restart', async () => {
   const { device, persistor, unmount } = await renderWithScheduledReminder();
-  await persistor.flush();
+  await act(() => persistor.flush());
   unmount();
   device.pushGateway.scheduled.clear();
   api.onGet('/reminders').networkError();

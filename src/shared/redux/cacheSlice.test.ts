@@ -1,3 +1,6 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { createRestoredStore } from '../../../test/createRestoredStore';
 import { buildUser } from '../../../test/factories/account';
 import { buildChild } from '../../../test/factories/child';
 import { buildPage } from '../../../test/factories/page';
@@ -5,12 +8,10 @@ import { buildVisionTest } from '../../../test/factories/visionTest';
 import { api } from '../../../test/fakes/api';
 import { createFakeDevice } from '../../../test/fakes/device';
 import { accountApi } from '../../services/api/accountApi';
-import { baseApi } from '../../services/api/baseApi';
 import { childrenApi } from '../../services/api/childrenApi';
 import { screeningApi } from '../../services/api/screeningApi';
 import { selectChildTests, selectCompletedTest } from './cacheSelectors';
 import { endSession } from './sessionThunks';
-import { createAppStore } from './store';
 
 const STORAGE_KEY = 'persist:cache';
 const EMPTY_CACHE = {
@@ -28,8 +29,6 @@ const FILLED_CACHE = {
 
 let store;
 
-afterEach(() => store.dispatch(baseApi.util.resetApiState()));
-
 /** redux-persist stores each key of the state as a JSON string of its own. */
 function serializeCache(cache, version = 1) {
   const entries = Object.entries({
@@ -46,14 +45,8 @@ function serializeCache(cache, version = 1) {
 async function startStore(storedText = serializeCache(FILLED_CACHE)) {
   const device = createFakeDevice();
   device.storage.items.set(STORAGE_KEY, storedText);
-  const { store: createdStore, persistor } = createAppStore(
-    device,
-    'https://api.test',
-  );
+  const { store: createdStore, persistor } = await createRestoredStore(device);
   store = createdStore;
-  await new Promise(resolve =>
-    persistor.subscribe(() => persistor.getState().bootstrapped && resolve()),
-  );
   return { device, persistor };
 }
 
@@ -71,7 +64,7 @@ test('restores a stored cache', async () => {
 test.each([
   ['is truncated', serializeCache(FILLED_CACHE).slice(0, 200)],
   ['is not an object', 'null'],
-  ['has another version', serializeCache(FILLED_CACHE, 2)],
+  ['comes from a later release', serializeCache(FILLED_CACHE, 2)],
   ['has no account', serializeCache({ ...FILLED_CACHE, user: null })],
   [
     'has a field of the wrong type',
@@ -121,6 +114,25 @@ test('ignores a response that arrives after sign-out', async () => {
   await store.dispatch(childrenApi.endpoints.listChildren.initiate());
 
   expect(getCache()).toEqual(EMPTY_CACHE);
+});
+
+test('ignores the response to a write of the previous account', async () => {
+  await startStore();
+  const secondUser = buildUser({ id: 'user-2' });
+  api.onGet('/me').reply(200, secondUser);
+  api.onPatch('/me').reply(async () => {
+    await store.dispatch(endSession());
+    await store.dispatch(accountApi.endpoints.getUser.initiate());
+    return [200, FILLED_CACHE.user];
+  });
+
+  await store.dispatch(
+    accountApi.endpoints.updateUser.initiate({ language: 'en' }),
+  );
+  await waitFor(() => expect(getCache().user).not.toBeNull());
+  await new Promise(setImmediate);
+
+  expect(getCache().user).toEqual(secondUser);
 });
 
 test('drops the tests of a deleted child', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildUser } from '../../../../test/factories/account';
 import { buildChild } from '../../../../test/factories/child';
@@ -46,7 +46,7 @@ test('removes the health data from the phone', async () => {
   const { device, persistor } = await confirmDeletion();
   await screen.findByText('Pending');
 
-  await persistor.flush();
+  await act(() => persistor.flush());
 
   expect([...device.storage.items.values()].join()).not.toMatch(/Harin|test-1/);
 });
