@@ -1,12 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { createRestoredStore } from '../../../test/createRestoredStore';
 import { buildUser } from '../../../test/factories/account';
 import { buildAppointment } from '../../../test/factories/booking';
 import { buildPage } from '../../../test/factories/page';
 import { api } from '../../../test/fakes/api';
+import { createFakeDevice } from '../../../test/fakes/device';
 import { FakeWebSocket } from '../../../test/fakes/webSocket';
 import { renderApp } from '../../../test/renderApp';
 import { endSession } from '../../shared/redux/sessionThunks';
+import { connectLiveEvents } from './liveEvents';
 
 async function waitForSocket(index: number) {
   await waitFor(() => expect(FakeWebSocket.instances[index]).toBeDefined());
@@ -31,22 +34,65 @@ test('authenticates in the first message, not in the URL', async () => {
   );
 });
 
-test.each(['ready', 'appointment.changed'])(
-  'refetches appointments on %s',
-  async type => {
-    api.onGet('/appointments').replyOnce(200, buildPage([buildAppointment()]));
-    api
-      .onGet('/appointments')
-      .reply(200, buildPage([buildAppointment({ status: 'confirmed' })]));
-    await renderApp({ route: { name: 'Appointments' } });
-    await screen.findByText('Requested');
-    const socket = await openSocket(0);
+test.each([
+  ['ready', socket => socket.emitMessage({ type: 'ready' })],
+  [
+    'appointment.changed',
+    socket => socket.emitMessage({ type: 'appointment.changed' }),
+  ],
+  ['close code 1011', socket => socket.emitClose(1011)],
+])('refetches appointments on %s', async (_name, emitEvent) => {
+  let status = 'requested';
+  api
+    .onGet('/appointments')
+    .reply(() => [200, buildPage([buildAppointment({ status })])]);
+  await renderApp({ route: { name: 'Appointments' } });
+  await screen.findByText('Requested');
+  const socket = await openSocket(0);
+  status = 'confirmed';
 
-    act(() => socket.emitMessage({ type }));
+  act(() => emitEvent(socket));
 
-    expect(await screen.findByText('Confirmed')).toBeOnTheScreen();
-  },
-);
+  expect(await screen.findByText('Confirmed')).toBeOnTheScreen();
+});
+
+describe('the reconnection delay', () => {
+  /** Opens and closes the newest socket, and returns the time until the next one is created. */
+  async function measureDelayMs({ isReady }) {
+    const socket = FakeWebSocket.instances.at(-1);
+    socket.emitOpen();
+    if (isReady) {
+      socket.emitMessage({ type: 'ready' });
+    }
+    socket.emitClose(1006);
+    const closedAt = Date.now();
+    while (FakeWebSocket.instances.at(-1) === socket) {
+      await jest.advanceTimersToNextTimerAsync();
+    }
+    return Date.now() - closedAt;
+  }
+
+  beforeEach(async () => {
+    const { store } = await createRestoredStore(createFakeDevice());
+    jest.useFakeTimers();
+    store.dispatch(connectLiveEvents());
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  test('doubles while each connection closes before `ready`', async () => {
+    const firstDelayMs = await measureDelayMs({ isReady: false });
+    await measureDelayMs({ isReady: false });
+
+    expect(await measureDelayMs({ isReady: false })).toBe(firstDelayMs * 4);
+  });
+
+  test('resets on `ready`', async () => {
+    const firstDelayMs = await measureDelayMs({ isReady: false });
+
+    expect(await measureDelayMs({ isReady: true })).toBe(firstDelayMs);
+  });
+});
 
 test('reconnects after the connection drops', async () => {
   await renderApp();
