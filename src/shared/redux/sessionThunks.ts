@@ -5,18 +5,21 @@ import { sessionEnded, sessionStarted } from './sessionSlice';
 import type { AppThunk } from './store';
 
 export function startSession(tokens: SessionTokens): AppThunk {
-  return async (dispatch, _getState, { tokenStorage }) => {
-    await tokenStorage.saveTokens(tokens);
+  return async (dispatch, _getState, { tokenStorage, device }) => {
+    // After a failed keychain write, the tokens in memory last until the app is closed.
+    await tokenStorage
+      .saveTokens(tokens)
+      .catch(device.crashReporter.recordError);
     dispatch(sessionStarted());
   };
 }
 
 /** Removes the account's tokens and data from this phone. */
 export function endSession(): AppThunk {
-  return async (dispatch, _getState, { tokenStorage }) => {
+  return async (dispatch, _getState, { tokenStorage, device }) => {
     dispatch(sessionEnded());
     dispatch(baseApi.util.resetApiState());
-    await tokenStorage.clearTokens();
+    await tokenStorage.clearTokens().catch(device.crashReporter.recordError);
   };
 }
 
