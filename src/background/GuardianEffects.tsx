@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useListAppointmentsInfiniteQuery } from '../services/api/appointmentsApi';
 import { useListChildrenQuery } from '../services/api/childrenApi';
 import { useListRemindersQuery } from '../services/api/remindersApi';
 import { useListChildTestsQuery } from '../services/api/testResultsApi';
@@ -8,6 +9,7 @@ import { selectAreTestsCurrent } from '../shared/redux/cacheSelectors';
 import { useAppSelector } from '../shared/redux/hooks';
 import { useNotificationTaps } from './useNotificationTaps';
 import { useTimeZoneSync } from './useTimeZoneSync';
+import { useUnsentTestsSync } from './useUnsentTestsSync';
 
 const REFETCH_ON_MOUNT = { refetchOnMountOrArgChange: true };
 
@@ -28,8 +30,11 @@ export function GuardianEffects(): ReactElement {
   const children = useAppSelector(state => state.cache.children);
   useListChildrenQuery(undefined, REFETCH_ON_MOUNT);
   useListRemindersQuery(undefined, REFETCH_ON_MOUNT);
+  useListAppointmentsInfiniteQuery('upcoming', REFETCH_ON_MOUNT);
+  useListAppointmentsInfiniteQuery('past', REFETCH_ON_MOUNT);
   useNotificationTaps();
   useTimeZoneSync();
+  useUnsentTestsSync();
   return (
     <>
       {children?.map(child => (

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { GuardianEffects } from '../background/GuardianEffects';
-import { useAppointmentsSync } from '../background/useAppointmentsSync';
 import { useLiveEvents } from '../background/useLiveEvents';
 import { useNotificationSync } from '../background/useNotificationSync';
 import { useAppSelector, useUser } from '../shared/redux/hooks';
@@ -11,7 +10,6 @@ import { selectAccessLevel } from './accessLevel';
 export function SessionEffects(): ReactElement | null {
   const accessLevel = useAppSelector(selectAccessLevel);
   const userId = useUser()?.id;
-  useAppointmentsSync();
   useLiveEvents();
   useNotificationSync();
   return accessLevel === 'guardian' ? <GuardianEffects key={userId} /> : null;
