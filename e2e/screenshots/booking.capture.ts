@@ -3,10 +3,9 @@ import moment from 'moment';
 import {
   bookSlot,
   createReferredFamily,
-  getButton,
   getSlotChip,
-  getVisibleText,
 } from '../support/booking';
+import { getButton, getVisibleText } from '../support/locators';
 import { getSeoulTime } from '../support/seeder';
 import { expect, LONG_NAMES, test } from './fixtures';
 
@@ -15,6 +14,21 @@ const SLOT_TIMES = [2, 3, 4].flatMap(dayCount =>
     getSeoulTime(dayCount, time),
   ),
 );
+
+const PEDIATRIC_CLINICS = [
+  {
+    names: { en: 'Example Clear Eye Clinic', ko: '예시 맑은눈안과' },
+    district: '11410',
+  },
+  {
+    names: { en: 'Example Spring Eye Clinic', ko: '예시 새봄안과' },
+    district: '11560',
+  },
+  {
+    names: { en: 'Example Star Eye Clinic', ko: '예시 별빛안과' },
+    district: '11380',
+  },
+];
 
 test('Hospital List before it can list clinics', async ({
   page,
@@ -53,6 +67,29 @@ test('Hospital List before it can list clinics', async ({
   await getButton(page, t('common:tryAgain')).click();
   await expect(page.getByText(t('booking:clinics.emptyTitle'))).toBeVisible();
   await captureScreen('clinics-empty');
+});
+
+test('Hospital List from a result', async ({
+  page,
+  phone,
+  seed,
+  t,
+  language,
+  captureScreen,
+}) => {
+  for (const [index, { names, ...clinic }] of PEDIATRIC_CLINICS.entries()) {
+    await seed.createClinic({
+      ...clinic,
+      name: names[language],
+      coordinatorEmail: `coordinator${index}@example.com`,
+      slotTimes: SLOT_TIMES.slice(index * 4),
+    });
+  }
+  await phone.launchApp((await createReferredFamily(seed)).guardian);
+  await page.getByTestId('latest-result').click();
+  await getButton(page, t('result:findSpecialist')).click();
+  await getSlotChip(page, '10:00').click();
+  await captureScreen('clinics-for-result');
 });
 
 test('Booking a time', async ({
@@ -173,10 +210,20 @@ test('Appointments', async ({
   await captureScreen('appointments');
 
   await getButton(page, t('booking:appointments.cancel')).click();
-  await captureScreen('cancel-sheet');
-  await getButton(page, t('booking:cancelSheet.confirm')).click();
   await expect(page.getByText(t('booking:blockedSheet.title'))).toBeVisible();
   await captureScreen('cancel-blocked');
+  await page.keyboard.press('Escape');
+
+  await getButton(page, `${t('booking:appointments.reject')}:`).click();
+  await captureScreen('reject-sheet');
+  await page.keyboard.press('Escape');
+
+  await page
+    .getByRole('button', { name: `${t('booking:appointments.cancel')}:` })
+    .last()
+    .click();
+  await expect(page.getByText(t('booking:cancelSheet.title'))).toBeVisible();
+  await captureScreen('cancel-sheet');
   await page.keyboard.press('Escape');
 
   await phone.setOffline(true);

@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Locator, Page } from '@playwright/test';
+import moment from 'moment';
 
 import type { Appointment } from '../../src/services/api/appointmentsApi';
 import type { Child, Schemas, VisionTest } from '../../src/services/api/types';
 import type { Account } from './accounts';
 import { API_URL } from './environment';
-import type { Seeder } from './seeder';
+import { getSeoulTime, type Seeder } from './seeder';
+
+/** The server's limit for one child. */
+const MAX_OPEN_APPOINTMENT_COUNT = 5;
 
 export interface Family {
   guardian: Account;
@@ -47,6 +51,32 @@ export async function bookSlot(
   return data;
 }
 
+/** Creates a clinic with `requestCount` requests, 30 minutes apart from midnight in three days. */
+export async function createFullInbox(seed: Seeder, requestCount: number) {
+  const slotTimes = Array.from({ length: requestCount }, (_, index) =>
+    moment(getSeoulTime(3, '00:00'))
+      .add(index * 30, 'minutes')
+      .toDate(),
+  );
+  const clinic = await seed.createClinic({ slotTimes });
+  for (
+    let start = 0;
+    start < requestCount;
+    start += MAX_OPEN_APPOINTMENT_COUNT
+  ) {
+    const family = await createReferredFamily(seed, {
+      email: `parent${start}@example.com`,
+    });
+    for (const slot of clinic.slots.slice(
+      start,
+      start + MAX_OPEN_APPOINTMENT_COUNT,
+    )) {
+      await bookSlot(family, slot);
+    }
+  }
+  return clinic;
+}
+
 /** Stores one eye-check photo for each eye. `page` encodes the JPEG, so call this before `launchApp`. */
 export async function uploadPhotos(
   page: Page,
@@ -63,17 +93,7 @@ export async function uploadPhotos(
   }
 }
 
-/** The first button whose accessible name contains `name`. */
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name }).first();
-}
-
 /** The first slot chip at `time` (HH:mm). */
 export function getSlotChip(page: Page, time: string): Locator {
   return page.getByRole('radio', { name: time }).first();
-}
-
-/** Screens under the top one stay in the DOM, hidden. */
-export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
 }

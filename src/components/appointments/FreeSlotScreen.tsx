@@ -11,7 +11,7 @@ import {
   type Slot,
   useListFreeSlotsInfiniteQuery,
 } from '../../services/api/clinicsApi';
-import { flattenPages } from '../../services/api/paging';
+import { usePagedItems } from '../../services/api/usePagedItems';
 import { useIsOnline } from '../../shared/redux/hooks';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -73,10 +73,7 @@ export function FreeSlotScreen({
     refetchOnMountOrArgChange: true,
   });
   const [selectedSlotId, setSelectedSlotId] = useState<string>();
-  const slots = useMemo(
-    () => query.data && flattenPages(query.data),
-    [query.data],
-  );
+  const slots = usePagedItems(query);
   const days = useMemo(() => (slots ? groupSlotsByDay(slots) : null), [slots]);
   const selectedSlot = slots?.find(({ id }) => id === selectedSlotId);
 
@@ -124,7 +121,6 @@ export function FreeSlotScreen({
               {day.slots.map(slot => (
                 <View key={slot.id} style={styles.slot}>
                   <SlotChip
-                    isTimeOnly
                     slot={slot}
                     isSelected={slot.id === selectedSlotId}
                     onSelect={({ id }) => setSelectedSlotId(id)}

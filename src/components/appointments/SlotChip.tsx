@@ -10,23 +10,20 @@ import { Chip } from '../common/Chip';
 
 interface SlotChipProps {
   slot: Slot;
-  /** Leaves the day out, under a heading that names it. */
-  isTimeOnly?: boolean;
-  isSelected?: boolean;
+  isSelected: boolean;
   onSelect(slot: Slot): void;
 }
 
+/** A free slot's time, under a heading that names its day. */
 export function SlotChip({
   slot,
-  isTimeOnly = false,
-  isSelected = false,
+  isSelected,
   onSelect,
 }: SlotChipProps): ReactElement {
-  const dateTime = formatShortClinicDateTime(slot.startsAt);
   return (
     <Chip
-      label={isTimeOnly ? formatClinicTime(slot.startsAt) : dateTime}
-      accessibilityLabel={dateTime}
+      label={formatClinicTime(slot.startsAt)}
+      accessibilityLabel={formatShortClinicDateTime(slot.startsAt)}
       isSelected={isSelected}
       isDisabled={!useIsOnline()}
       onPress={() => onSelect(slot)}

@@ -81,7 +81,7 @@ export const booking = {
     withGlasses: '{{date}} · with glasses',
     withoutGlasses: '{{date}} · without glasses',
     note: 'Note for the clinic (optional)',
-    notePlaceholder: 'For example: she squints when watching TV.',
+    notePlaceholder: 'She squints at the TV…',
     characterCount: '{{length}}/{{maxLength}}',
     phone: 'Your phone number (optional)',
     phonePlaceholder: '010-1234-5678',

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import moment from 'moment';
 
 import { buildUser } from '../../../test/factories/account';
 import { buildAppointment, buildSlot } from '../../../test/factories/booking';
@@ -14,12 +15,12 @@ const proposal = buildAppointment({
   slot: buildSlot('14:00'),
 });
 
-/** Only the first request is answered, so later states come from an action's response or from storage. */
+/** The server then becomes unreachable, so later states come from an action's response or from storage. */
 async function openAppointments(appointment: Appointment) {
-  api.onGet('/appointments').replyOnce(200, buildPage([appointment]));
-  api.onGet('/appointments').networkError();
+  api.onGet('/appointments').reply(200, buildPage([appointment]));
   const app = await renderApp({ route });
   await screen.findByText('Example Eye Clinic');
+  api.onGet('/appointments').networkError();
   return app;
 }
 
@@ -27,7 +28,7 @@ async function closeApp({
   persistor,
   unmount,
 }: Awaited<ReturnType<typeof renderApp>>) {
-  await persistor.flush();
+  await act(() => persistor.flush());
   unmount();
 }
 
@@ -74,16 +75,39 @@ test('rejecting a proposal cancels it after a confirmation', async () => {
   expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
 });
 
-test('a late cancellation offers the clinic’s phone number', async () => {
+test('a cancellation 20 hours ahead is explained without a confirmation', async () => {
+  const cancellationDeadline = moment().subtract(4, 'hours').toISOString();
+  await openAppointments(
+    buildAppointment({ status: 'confirmed', cancellationDeadline }),
+  );
+
+  fireEvent.press(screen.getByText('Cancel appointment'));
+
+  expect(screen.getByText('Call 02-000-0000')).toBeOnTheScreen();
+});
+
+test('the server decides a cancellation just after the deadline', async () => {
   api
     .onPost('/appointments/appointment-1/cancel')
     .reply(409, { code: 'cancellation_deadline_passed' });
-  await openAppointments(buildAppointment({ status: 'confirmed' }));
+  const cancellationDeadline = moment().subtract(1, 'minute').toISOString();
+  await openAppointments(
+    buildAppointment({ status: 'confirmed', cancellationDeadline }),
+  );
 
   fireEvent.press(screen.getByText('Cancel appointment'));
   fireEvent.press(screen.getByText('Yes, cancel it'));
 
   expect(await screen.findByText('Call 02-000-0000')).toBeOnTheScreen();
+});
+
+test('a proposal can be rejected after the cancellation deadline', async () => {
+  const cancellationDeadline = moment().subtract(4, 'hours').toISOString();
+  await openAppointments({ ...proposal, cancellationDeadline });
+
+  fireEvent.press(screen.getByText('Reject'));
+
+  expect(screen.getByText('Reject and cancel')).toBeOnTheScreen();
 });
 
 test('an expired request offers other clinics', async () => {
@@ -113,6 +137,15 @@ test('appointments show after a restart without a server', async () => {
   await renderApp({ route, device: app.device });
 
   expect(await screen.findByText('Example Eye Clinic')).toBeOnTheScreen();
+});
+
+test('past appointments show offline although their tab was never opened', async () => {
+  const app = await openAppointments(buildAppointment({ status: 'completed' }));
+  act(() => app.device.connectivity.setOnline(false));
+
+  fireEvent.press(screen.getByText('Past'));
+
+  expect(screen.getByText('Completed')).toBeOnTheScreen();
 });
 
 test('the note is not saved on the phone', async () => {

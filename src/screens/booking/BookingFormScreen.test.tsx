@@ -134,7 +134,9 @@ test('a lost race keeps the note and books another slot', async () => {
   fireEvent.changeText(screen.getByLabelText(NOTE_LABEL), 'She squints.');
 
   fireEvent.press(screen.getByText(SUBMIT_LABEL));
-  fireEvent.press(await screen.findByText('10 Mar 14:00'));
+  fireEvent.press(
+    await screen.findByRole('radio', { name: 'Mon 10 Mar 14:00' }),
+  );
 
   const [, secondRequest] = await submitSuccessfully();
   expect(secondRequest).toMatchObject({

@@ -1,4 +1,3 @@
-import moment from 'moment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,9 +12,8 @@ import { Notice } from '../../components/common/Notice';
 import { formatClinicDateTime } from '../../locales/clinicTime';
 import type { Clinic } from '../../services/api/clinicsApi';
 import { spacing } from '../../styles/tokens';
+import { isSlotCancellable } from './cancellationRule';
 import { ClinicHeading } from './ClinicHeading';
-
-const CANCELLATION_NOTICE_HOURS = 24;
 
 interface BookingTimeCardProps {
   clinic: Clinic;
@@ -31,8 +29,6 @@ export function BookingTimeCard({
   onChangeTime,
 }: BookingTimeCardProps): ReactElement {
   const { t } = useTranslation('booking');
-  const canCancel =
-    moment(startsAt).diff(moment(), 'hours', true) >= CANCELLATION_NOTICE_HOURS;
   return (
     <Card>
       <ClinicHeading clinic={clinic} subtitle={clinic.address} />
@@ -52,7 +48,7 @@ export function BookingTimeCard({
           style={styles.changeButton}
         />
       </View>
-      {!canCancel && (
+      {!isSlotCancellable(startsAt) && (
         <Notice
           tone="warning"
           icon="clock-alert-outline"

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { IconCaption } from '../../components/appointments/IconCaption';
-import { SlotChip } from '../../components/appointments/SlotChip';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { Icon } from '../../components/common/Icon';
@@ -15,6 +14,7 @@ import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { CallButton } from './CallButton';
 import { ClinicHeading } from './ClinicHeading';
+import { SlotTile } from './SlotTile';
 
 interface ClinicCardProps {
   clinic: NearbyClinic;
@@ -77,7 +77,7 @@ export function ClinicCard({
             style={[layoutStyles.row, styles.slots]}
           >
             {clinic.nextSlots.map(slot => (
-              <SlotChip
+              <SlotTile
                 key={slot.id}
                 slot={slot}
                 isSelected={slot.id === selectedSlotId}

@@ -9,8 +9,8 @@ import { ScrollContent } from '../../components/common/ScrollContent';
 import { Skeleton } from '../../components/common/Skeleton';
 import type { ScreenProps } from '../../routes/routeParams';
 import { useChild, useIsOnline, useUser } from '../../shared/redux/hooks';
+import { useTestResult } from '../../shared/redux/useTestResult';
 import { NearbyClinics } from './NearbyClinics';
-import { useStartingTest } from './useStartingTest';
 
 export function HospitalListScreen({
   navigation,
@@ -20,7 +20,7 @@ export function HospitalListScreen({
   const user = useUser();
   const isOnline = useIsOnline();
   const child = useChild(route.params?.childId);
-  const { test, isLoading } = useStartingTest(
+  const { test, query } = useTestResult(
     route.params?.testId ?? child?.latestCompletedTest?.id,
   );
   const isInKorea = user?.region === 'KR';
@@ -34,7 +34,7 @@ export function HospitalListScreen({
     }
   }, [opensDistrictPicker, navigation]);
 
-  if (isInKorea && user.district !== null && !isLoading) {
+  if (isInKorea && user.district !== null && !query.isLoading) {
     // Another result starts from its own filter.
     return (
       <NearbyClinics key={test?.id} district={user.district} test={test} />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,9 +19,8 @@ import {
   clinicsApi,
   useListClinicsInfiniteQuery,
 } from '../../services/api/clinicsApi';
-import type { CompletedTest } from '../../services/api/completedTest';
-import { flattenPages } from '../../services/api/paging';
-import type { Schemas } from '../../services/api/types';
+import type { Schemas, VisionTest } from '../../services/api/types';
+import { usePagedItems } from '../../services/api/usePagedItems';
 import {
   useAppSelector,
   useChild,
@@ -35,7 +34,8 @@ const PEDIATRIC_PARAMETER = { all: undefined, pediatric: true, other: false };
 
 interface NearbyClinicsProps {
   district: Schemas['District'];
-  test: CompletedTest | undefined;
+  /** The result that the search started from. */
+  test: VisionTest | undefined;
 }
 
 /** Hospital List for a guardian in Korea whose district is known. */
@@ -61,10 +61,7 @@ export function NearbyClinics({
     { districtCode: district.code, pediatric: PEDIATRIC_PARAMETER[filter] },
     { refetchOnMountOrArgChange: true },
   );
-  const clinics = useMemo(
-    () => (query.currentData ? flattenPages(query.currentData) : null),
-    [query.currentData],
-  );
+  const clinics = usePagedItems(query);
   const selectedSlot = clinics
     ?.flatMap(clinic => clinic.nextSlots)
     .find(({ id }) => id === selectedSlotId);
@@ -116,9 +113,8 @@ export function NearbyClinics({
           ? t('clinics.introForResult', { name: child.name })
           : t('clinics.intro')}
       </AppText>
-      {canBook ? (
-        <ClinicZoneNote />
-      ) : (
+      {canBook && <ClinicZoneNote />}
+      {!canBook && Boolean(clinics?.length) && (
         <Notice
           tone="warning"
           icon="information-outline"

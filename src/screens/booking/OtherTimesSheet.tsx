@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { SlotChip } from '../../components/appointments/SlotChip';
 import { AppText } from '../../components/common/AppText';
 import { BottomSheet } from '../../components/common/BottomSheet';
 import { Button } from '../../components/common/Button';
@@ -13,6 +12,7 @@ import {
   useListFreeSlotsInfiniteQuery,
 } from '../../services/api/clinicsApi';
 import { useTheme } from '../../styles/theme';
+import { SlotTile } from './SlotTile';
 
 const OFFERED_SLOT_COUNT = 6;
 
@@ -45,7 +45,7 @@ export function OtherTimesSheet({
       onDismiss={onDismiss}
       footer={
         <Button
-          variant="tinted"
+          variant="outline"
           label={t('clinics.allTimes')}
           onPress={onShowAllTimes}
         />
@@ -67,7 +67,7 @@ export function OtherTimesSheet({
         style={layoutStyles.wrappingRow}
       >
         {slots?.map(slot => (
-          <SlotChip key={slot.id} slot={slot} onSelect={onSelect} />
+          <SlotTile key={slot.id} slot={slot} onSelect={onSelect} />
         ))}
       </View>
     </BottomSheet>

@@ -12,6 +12,7 @@ import { useTransitionAppointmentMutation } from '../../services/api/appointment
 import type { SavedAppointment } from '../../shared/redux/appointmentsSlice';
 import { useIsOnline } from '../../shared/redux/hooks';
 import { CallButton } from './CallButton';
+import { isCancellationCertainlyLate } from './cancellationRule';
 
 interface WithdrawalSheetProps {
   appointment: SavedAppointment;
@@ -19,7 +20,7 @@ interface WithdrawalSheetProps {
   onDismiss(): void;
 }
 
-/** Confirms cancelling an appointment or rejecting a proposal. The server's clock decides the 24 h rule. */
+/** Confirms cancelling an appointment or rejecting a proposal. A late cancellation is explained instead. */
 export function WithdrawalSheet({
   appointment,
   onWithdrawn,
@@ -31,7 +32,10 @@ export function WithdrawalSheet({
     useTransitionAppointmentMutation();
   const { id, status, child, clinic, slot } = appointment;
   const action = status === 'proposed' ? 'reject' : 'cancel';
-  const isBlocked = getErrorCode(error) === 'cancellation_deadline_passed';
+  const isBlocked =
+    (action === 'cancel' &&
+      isCancellationCertainlyLate(appointment.cancellationDeadline)) ||
+    getErrorCode(error) === 'cancellation_deadline_passed';
   const sheet = isBlocked ? 'blockedSheet' : (`${action}Sheet` as const);
 
   async function withdrawAppointment(): Promise<void> {

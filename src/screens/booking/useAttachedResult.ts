@@ -6,7 +6,7 @@ import {
 } from '../../services/api/completedTest';
 import type { Child } from '../../services/api/types';
 import { useAppSelector } from '../../shared/redux/hooks';
-import { useStartingTest } from './useStartingTest';
+import { useTestResult } from '../../shared/redux/useTestResult';
 
 interface AttachedResult {
   children: Child[];
@@ -20,7 +20,7 @@ export function useAttachedResult(
   startingTestId: string | undefined,
 ): AttachedResult {
   const children = useAppSelector(state => state.cache.children) ?? [];
-  const startingTest = useStartingTest(startingTestId).test;
+  const startingTest = useTestResult(startingTestId).test;
   const [selectedChildId, selectChild] = useState<string>();
 
   const child =
