@@ -3,13 +3,12 @@ import moment from 'moment';
 import { expect, test } from './fixtures';
 import {
   bookSlot,
+  createFullInbox,
   createReferredFamily,
-  getButton,
   getSlotChip,
-  getVisibleText,
   uploadPhotos,
 } from './support/booking';
-import { getSeoulTime } from './support/seeder';
+import { getButton, getVisibleText } from './support/locators';
 
 test('the guardian accepts a proposed time', async ({
   page,
@@ -77,38 +76,26 @@ test('search narrows the requests', async ({ page, phone, seed }) => {
   await expect(page.getByText('Doyun, 6')).toBeVisible();
 });
 
-test('an inbox of more than one page scrolls to its last request', async ({
+test('the last of 40 requests is confirmed without losing the scroll position', async ({
   page,
   phone,
   seed,
 }) => {
-  const firstTime = getSeoulTime(3, '06:00');
-  const slotTimes = Array.from({ length: 25 }, (_, index) =>
-    moment(firstTime)
-      .add(index * 30, 'minutes')
-      .toDate(),
-  );
-  const clinic = await seed.createClinic({ slotTimes });
-  for (const familyIndex of [0, 1, 2, 3, 4]) {
-    const family = await createReferredFamily(seed, {
-      email: `parent${familyIndex}@example.com`,
-    });
-    for (const slot of clinic.slots.slice(
-      familyIndex * 5,
-      familyIndex * 5 + 5,
-    )) {
-      await bookSlot(family, slot);
-    }
-  }
+  const clinic = await createFullInbox(seed, 40);
   await phone.launchApp(clinic.coordinator);
   await page.getByRole('tab', { name: 'Requests' }).hover();
 
+  const lastConfirmButton = getButton(page, /^Confirm: .*19:30$/);
   await expect(async () => {
     await page.mouse.wheel(0, 2000);
-    await expect(getButton(page, /^Confirm: .*18:00$/)).toBeVisible({
-      timeout: 500,
-    });
+    await expect(lastConfirmButton).toBeInViewport({ timeout: 500 });
   }).toPass();
+
+  await lastConfirmButton.click();
+
+  await expect(page.getByTestId('toAnswerCount')).toHaveText('39');
+  await expect(getButton(page, /^Details: .*19:30$/)).toBeHidden();
+  await expect(getButton(page, /^Confirm: .*19:00$/)).toBeInViewport();
 });
 
 test('the detail shows the answers, the contact and the shared photos', async ({

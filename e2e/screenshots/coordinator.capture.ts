@@ -1,10 +1,10 @@
 import {
   bookSlot,
   createReferredFamily,
-  getButton,
   getSlotChip,
   uploadPhotos,
 } from '../support/booking';
+import { getButton } from '../support/locators';
 import { getSeoulTime } from '../support/seeder';
 import { expect, LONG_NAMES, test } from './fixtures';
 

@@ -69,7 +69,6 @@ export const coordinator = {
     time: 'Time',
     requestedTime: 'First requested',
     birthDate: 'Born',
-    sex: 'Sex',
     female: 'Girl',
     male: 'Boy',
     wearsGlasses: 'Wears glasses',

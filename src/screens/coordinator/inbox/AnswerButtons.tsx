@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppointmentButton } from '../../../components/appointments/AppointmentButton';
 import { layoutStyles } from '../../../components/common/layoutStyles';
 import type { Appointment } from '../../../services/api/appointmentsApi';
+import { spacing } from '../../../styles/tokens';
 import type { RequestAnswers } from './useRequestAnswers';
 
 export function isOpenAppointment({ status }: Appointment): boolean {
@@ -30,7 +31,7 @@ export function AnswerButtons({
   const isRequest = status === 'requested';
   const isConfirming = answers.confirmingId === id;
   return (
-    <View style={layoutStyles.wrappingRow}>
+    <View style={[layoutStyles.wrappingRow, styles.row]}>
       <AppointmentButton
         appointment={appointment}
         variant={isRequest ? 'dangerText' : 'dangerOutline'}
@@ -63,3 +64,8 @@ export function AnswerButtons({
     </View>
   );
 }
+
+// The margin lets the three English labels share one line of a card on a 360-point screen.
+const styles = StyleSheet.create({
+  row: { marginHorizontal: -spacing.xs, columnGap: 6 },
+});

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppointmentStatusBadge } from '../../../components/appointments/AppointmentStatusBadge';
 import { BadgeRow } from '../../../components/appointments/BadgeRow';
@@ -9,7 +10,6 @@ import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { Icon } from '../../../components/common/Icon';
 import { layoutStyles } from '../../../components/common/layoutStyles';
-import { Notice } from '../../../components/common/Notice';
 import { OutcomeBadge } from '../../../components/common/OutcomeBadge';
 import { Touchable } from '../../../components/common/Touchable';
 import { getAgeInYears } from '../../../domain/age';
@@ -39,6 +39,10 @@ export function InboxCard({
     age: getAgeInYears(child.birthDate, Date.now()),
   });
   const time = formatClinicDateTime(slot.startsAt);
+  // A white pupil can be retinoblastoma or a cataract.
+  const symptomColor = test.symptoms.includes('whitePupil')
+    ? colors.danger.foreground
+    : colors.warning.foreground;
   return (
     <Card>
       <Touchable
@@ -48,20 +52,22 @@ export function InboxCard({
         }
         style={layoutStyles.row}
       >
-        <BadgeRow
-          badge={
-            status === 'requested' && test.outcome !== null ? (
-              <OutcomeBadge outcome={test.outcome} />
-            ) : (
-              <AppointmentStatusBadge status={status} />
-            )
-          }
-        >
-          <AppText variant="heading">{childSummary}</AppText>
-          <AppText variant="captionStrong" isSecondary>
-            {time}
-          </AppText>
-        </BadgeRow>
+        <View style={layoutStyles.fill}>
+          <BadgeRow
+            badge={
+              status === 'requested' && test.outcome !== null ? (
+                <OutcomeBadge outcome={test.outcome} />
+              ) : (
+                <AppointmentStatusBadge status={status} />
+              )
+            }
+          >
+            <AppText variant="heading">{childSummary}</AppText>
+            <AppText variant="captionStrong" isSecondary>
+              {time}
+            </AppText>
+          </BadgeRow>
+        </View>
         <Icon name="chevron-right" color={colors.textSecondary} />
       </Touchable>
       {isCompletedTest(test) && (
@@ -71,13 +77,18 @@ export function InboxCard({
         />
       )}
       {test.symptoms.length > 0 && (
-        <Notice
-          tone="warning"
-          icon="alert-outline"
-          message={test.symptoms
-            .map(symptom => t(`detail.symptom.${symptom}`))
-            .join(' · ')}
-        />
+        <View style={layoutStyles.row}>
+          <Icon name="alert-outline" size={16} color={symptomColor} />
+          <AppText
+            variant="captionStrong"
+            color={symptomColor}
+            style={layoutStyles.fill}
+          >
+            {test.symptoms
+              .map(symptom => t(`detail.symptom.${symptom}`))
+              .join(' · ')}
+          </AppText>
+        </View>
       )}
       {note !== '' && (
         <AppText variant="caption" numberOfLines={3}>

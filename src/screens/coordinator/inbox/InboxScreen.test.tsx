@@ -147,7 +147,7 @@ test('answers are disabled while offline', async () => {
 test('requests are not saved on the coordinator’s phone', async () => {
   const { device, persistor } = await openInbox();
 
-  await persistor.flush();
+  await act(() => persistor.flush());
 
   expect(await device.storage.getItem('persist:appointments')).not.toContain(
     'appointment-1',

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 
@@ -18,8 +18,8 @@ import {
   type InboxFilter,
   useListInboxInfiniteQuery,
 } from '../../../services/api/appointmentsApi';
-import { flattenPages } from '../../../services/api/paging';
 import { useGetCoordinatorStatisticsQuery } from '../../../services/api/slotsApi';
+import { usePagedItems } from '../../../services/api/usePagedItems';
 import { useUser } from '../../../shared/redux/hooks';
 import { useTheme } from '../../../styles/theme';
 import { InboxCard } from './InboxCard';
@@ -42,10 +42,7 @@ export function InboxScreen({
   const [search] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
   const statisticsQuery = useGetCoordinatorStatisticsQuery();
   const query = useListInboxInfiniteQuery({ filter, search });
-  const appointments = useMemo(
-    () => (query.currentData ? flattenPages(query.currentData) : null),
-    [query.currentData],
-  );
+  const appointments = usePagedItems(query);
 
   return (
     <Screen

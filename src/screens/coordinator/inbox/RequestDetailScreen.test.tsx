@@ -68,6 +68,20 @@ test('fetches a shared photo with the bearer token', async () => {
   );
 });
 
+test('says why a photo cannot be loaded while storage is down', async () => {
+  api
+    .onGet(`${URL}/photos`)
+    .reply(200, buildPage([{ id: 'photo-1', eye: 'R' }]));
+  api
+    .onGet(`${URL}/photos/photo-1`)
+    .reply(503, { code: 'storage_unavailable' });
+  await openDetail({ sharePhotos: true });
+
+  expect(
+    await screen.findByText('Photos are unavailable for a moment.'),
+  ).toBeOnTheScreen();
+});
+
 test('a confirmed appointment can only be declined', async () => {
   await openDetail({ status: 'confirmed' });
 

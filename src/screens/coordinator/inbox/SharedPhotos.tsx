@@ -13,6 +13,7 @@ import {
   useGetSharedPhotoUriQuery,
   useListSharedPhotosQuery,
 } from '../../../services/api/appointmentsApi';
+import { getErrorMessage } from '../../../services/api/errorMessages';
 import type { Schemas } from '../../../services/api/types';
 import { createThemedStyles, useTheme } from '../../../styles/theme';
 import { radius, spacing } from '../../../styles/tokens';
@@ -29,6 +30,7 @@ function Photo({ appointmentId, photo }: PhotoProps): ReactElement {
   const styles = useStyles();
   const {
     data: uri,
+    error,
     isError,
     refetch,
   } = useGetSharedPhotoUriQuery(
@@ -64,7 +66,7 @@ function Photo({ appointmentId, photo }: PhotoProps): ReactElement {
           ))}
       </View>
       <AppText variant="caption" isSecondary align="center">
-        {caption}
+        {isError ? getErrorMessage(error) : caption}
       </AppText>
     </View>
   );

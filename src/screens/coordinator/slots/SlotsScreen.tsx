@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,11 +13,11 @@ import { Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { getClinicDate } from '../../../locales/clinicTime';
 import type { ScreenProps } from '../../../routes/routeParams';
-import { flattenPages } from '../../../services/api/paging';
 import {
   type ScheduleSlot,
   useListSlotsInfiniteQuery,
 } from '../../../services/api/slotsApi';
+import { usePagedItems } from '../../../services/api/usePagedItems';
 import { useIsOnline } from '../../../shared/redux/hooks';
 import { AddSlotSheet } from './AddSlotSheet';
 import { RemoveSlotSheet } from './RemoveSlotSheet';
@@ -34,10 +34,7 @@ export function SlotsScreen({
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
   const [slotToRemove, setSlotToRemove] = useState<ScheduleSlot>();
   const query = useListSlotsInfiniteQuery(date);
-  const slots = useMemo(
-    () => (query.currentData ? flattenPages(query.currentData) : null),
-    [query.currentData],
-  );
+  const slots = usePagedItems(query);
   const takenCount = slots?.filter(slot => slot.taken).length ?? 0;
   const isPastDay = date < today;
 
