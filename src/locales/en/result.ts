@@ -15,7 +15,7 @@ export const result = {
       'The right eye sees less clearly than expected at age {{age}}.',
     leftEyeLow: 'The left eye sees less clearly than expected at age {{age}}.',
     bothEyesLow: 'Both eyes see less clearly than expected at age {{age}}.',
-    gap: 'One eye sees less clearly than the other.',
+    gap: 'The two eyes see differently.',
     rightEyeBorderline:
       'The right eye is just below the expected range at age {{age}}.',
     leftEyeBorderline:
@@ -23,18 +23,18 @@ export const result = {
     bothEyesBorderline:
       'Both eyes are just below the expected range at age {{age}}.',
   },
+  adviceTitle: 'What to do',
   advice: {
     normal:
-      'Still see an eye doctor if you notice squinting, a turned eye, a head tilt or a white pupil.',
+      'Test again when it is due. See an eye doctor if you notice squinting, a turned eye, a head tilt or a white pupil.',
     drop: 'Test again within a few days. If the result stays lower than before, see an eye doctor.',
     symptoms:
-      'This test can’t explain the signs you noticed, so they need an examination.',
+      'Have the signs you noticed examined. This test can’t explain them.',
     recheck:
       'Test again within a few days, when your child is rested. If the result is no better, see an eye doctor.',
-    refer:
-      'An eye doctor can find out why. Treatment works best when it starts early.',
+    refer: 'See an eye doctor to find out why. Early treatment works best.',
     referForGap:
-      'This can be an early sign of a lazy eye, which an eye doctor can check. A lapse of attention can cause it too, so you can test again after a rest. This result stays in History.',
+      'See an eye doctor, since this can be an early sign of a lazy eye. A lapse of attention can cause it too, so you can test again after a rest. This result stays in History.',
   },
   symptoms: {
     title: 'See an eye doctor about what you noticed',

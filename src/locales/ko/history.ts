@@ -23,13 +23,13 @@ export const history: Translation<typeof english> = {
   },
   empty: {
     title: '아직 검사 기록이 없어요',
-    message: '첫 검사를 마치면 두 눈의 시력 변화를 여기서 볼 수 있어요.',
+    message: '첫 검사를 마치면 두 눈의 시력 변화를 보여 드려요.',
     withGlasses: '안경을 쓰고 한 검사가 없어요',
     withoutGlasses: '맨눈으로 한 검사가 없어요',
     otherTab: '맨눈 검사와 안경 검사는 서로 비교할 수 없어 따로 보여 드려요.',
   },
   childDeleted: {
-    title: '삭제된 아이예요',
+    title: '삭제된 아이 정보예요',
     message: '아이 정보와 검사 기록이 계정에 남아 있지 않아요.',
   },
 };

@@ -22,14 +22,15 @@ export const result: Translation<typeof english> = {
     leftEyeBorderline: '왼쪽 눈 시력이 만 {{age}}세 기준에 조금 못 미쳐요.',
     bothEyesBorderline: '두 눈 모두 시력이 만 {{age}}세 기준에 조금 못 미쳐요.',
   },
+  adviceTitle: '이렇게 해 주세요',
   advice: {
     normal:
-      '그래도 눈을 찡그리거나, 눈이 돌아가거나, 고개를 기울여 보거나, 눈동자가 하얗게 보이면 안과 진료를 받으세요.',
+      '다음 검사일에 다시 확인해 주세요. 눈을 찡그리거나, 눈이 돌아가거나, 고개를 기울여 보거나, 눈동자가 하얗게 보이면 안과 진료를 받으세요.',
     drop: '며칠 안에 다시 검사해 보세요. 그때도 예전보다 낮으면 안과 진료를 받으세요.',
     symptoms: '알려 주신 증상의 원인은 이 검사로 알 수 없어서 진료가 필요해요.',
     recheck:
       '며칠 안에 아이 컨디션이 좋을 때 다시 검사해 보세요. 그때도 나아지지 않으면 안과 진료를 받으세요.',
-    refer: '안과에서 원인을 확인할 수 있어요. 치료는 일찍 시작할수록 좋아요.',
+    refer: '안과에서 원인을 확인해 보세요. 치료는 일찍 시작할수록 좋아요.',
     referForGap:
       '약시의 초기 신호일 수 있어 안과에서 확인하는 게 좋아요. 집중이 흐트러져도 차이가 날 수 있으니, 쉬었다가 다시 검사해 볼 수 있어요. 이번 결과는 기록에 남아요.',
   },
@@ -45,7 +46,7 @@ export const result: Translation<typeof english> = {
     R: '오른쪽 눈이 {{count}}단계 떨어졌어요',
     L: '왼쪽 눈이 {{count}}단계 떨어졌어요',
     dropDetail: '{{date}} 검사 {{previous}}, 이번 검사 {{current}}',
-    gap: '두 눈이 {{count}}단계 차이 나요',
+    gap: '두 눈의 시력이 {{count}}단계 차이 나요',
     gapDetail: '오른쪽\u00A0{{right}}, 왼쪽\u00A0{{left}}',
   },
   acuityLabel: '{{eye}}: {{acuity}}',
@@ -57,7 +58,7 @@ export const result: Translation<typeof english> = {
   distance: '측정 거리',
   disclaimer:
     '이 결과는 선별 검사이며 진단이 아니에요. 갑자기 잘 안 보이거나 눈이 아프면 그날 바로 진료를 받으세요.',
-  newerResult: '{{date}}에 한 더 최근 검사가 있어요.',
+  newerResult: '더 최근 결과가 있어요. {{date}}에 검사했어요.',
   openNewerResult: '최근 결과 보기',
   localDoctor: {
     title: '가까운 안과를 찾아가세요',

@@ -17,7 +17,7 @@ import {
   EYES,
   getAcuity,
 } from '../../../services/api/completedTest';
-import { createThemedStyles } from '../../../styles/theme';
+import { createThemedStyles, useTheme } from '../../../styles/theme';
 import { spacing } from '../../../styles/tokens';
 import { describeAcuity } from '../describeAcuity';
 import { AcuityPlot } from './AcuityPlot';
@@ -77,6 +77,41 @@ function getTimeFormat(t: ChartTranslator, { data }: ChartLayout): string {
     : t('chart.monthFormat');
 }
 
+function getLabelTop(acuity: number): number {
+  const centerY = (1 - normalize(acuity, ACUITY_DOMAIN)) * PLOT_HEIGHT;
+  return centerY - AXIS_LABEL_HEIGHT / 2;
+}
+
+/** The latest acuities, beside their markers. Equal eyes share one label. */
+function LatestValueLabels({
+  layout: { data, timeDomain },
+}: {
+  layout: ChartLayout;
+}): ReactElement[] {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { time, rightAcuity, leftAcuity } = data[data.length - 1];
+  const labels =
+    rightAcuity === leftAcuity
+      ? [{ acuity: rightAcuity, color: colors.text }]
+      : [
+          { acuity: rightAcuity, color: colors.rightEye },
+          { acuity: leftAcuity, color: colors.leftEye },
+        ];
+  const left = `${normalize(time, timeDomain) * 100}%` as const;
+  return labels.map(({ acuity, color }) => (
+    <AppText
+      key={acuity}
+      variant="captionStrong"
+      color={color}
+      allowFontScaling={false}
+      style={[styles.valueLabel, { left, top: getLabelTop(acuity) }]}
+    >
+      {formatAcuity(acuity)}
+    </AppText>
+  ));
+}
+
 /** `tests` holds at least one test, newest first. */
 export function AcuityChart({
   tests,
@@ -117,22 +152,17 @@ export function AcuityChart({
               </AppText>
             );
           })}
+          <LatestValueLabels layout={layout} />
         </View>
-        {ACUITY_TICKS.map(acuity => {
-          const centerY = (1 - normalize(acuity, ACUITY_DOMAIN)) * PLOT_HEIGHT;
-          return (
-            <AppText
-              key={acuity}
-              {...AXIS_LABEL_PROPS}
-              style={[
-                styles.axisLabel,
-                { top: centerY - AXIS_LABEL_HEIGHT / 2 },
-              ]}
-            >
-              {formatAcuity(acuity)}
-            </AppText>
-          );
-        })}
+        {ACUITY_TICKS.map(acuity => (
+          <AppText
+            key={acuity}
+            {...AXIS_LABEL_PROPS}
+            style={[styles.axisLabel, { top: getLabelTop(acuity) }]}
+          >
+            {formatAcuity(acuity)}
+          </AppText>
+        ))}
       </View>
       {tests.length === 1 && (
         <AppText variant="caption" isSecondary align="center">
@@ -160,6 +190,7 @@ const useStyles = createThemedStyles(({ colors }) => {
     },
     plot: { height: PLOT_HEIGHT, marginLeft: 26 },
     axisLabel,
+    valueLabel: { position: 'absolute', width: 32, marginLeft: spacing.md },
     timeLabel: {
       ...axisLabel,
       top: PLOT_HEIGHT + spacing.xs,

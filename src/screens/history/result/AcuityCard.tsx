@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { EyeLabel } from '../../../components/common/EyeLabel';
+import { layoutStyles } from '../../../components/common/layoutStyles';
 import { TestWarnings } from '../../../components/common/TestWarnings';
 import {
   convertAcuityToLevel,
@@ -25,12 +26,18 @@ import { describeAcuity } from '../describeAcuity';
 interface AcuityMeterProps {
   eye: Schemas['Eye'];
   acuity: number;
+  lowestExpectedAcuity: number;
 }
 
-function AcuityMeter({ eye, acuity }: AcuityMeterProps): ReactElement {
+function AcuityMeter({
+  eye,
+  acuity,
+  lowestExpectedAcuity,
+}: AcuityMeterProps): ReactElement {
   const { t } = useTranslation(['result', 'common']);
   const styles = useStyles();
   const passedLevelCount = convertAcuityToLevel(acuity);
+  const markedIndex = convertAcuityToLevel(lowestExpectedAcuity) - 1;
   return (
     <View
       accessible
@@ -55,7 +62,11 @@ function AcuityMeter({ eye, acuity }: AcuityMeterProps): ReactElement {
           <View
             key={index}
             style={[styles.level, index < passedLevelCount && styles[eye]]}
-          />
+          >
+            {index === markedIndex && (
+              <View style={[styles.marker, styles.levelMarker]} />
+            )}
+          </View>
         ))}
       </View>
     </View>
@@ -64,17 +75,27 @@ function AcuityMeter({ eye, acuity }: AcuityMeterProps): ReactElement {
 
 export function AcuityCard({ test }: { test: CompletedTest }): ReactElement {
   const { t } = useTranslation('result');
+  const styles = useStyles();
+  const lowestExpectedAcuity = getLowestExpectedAcuity(test.referralThreshold);
   return (
     <Card>
       {EYES.map(eye => (
-        <AcuityMeter key={eye} eye={eye} acuity={getAcuity(test, eye)} />
+        <AcuityMeter
+          key={eye}
+          eye={eye}
+          acuity={getAcuity(test, eye)}
+          lowestExpectedAcuity={lowestExpectedAcuity}
+        />
       ))}
-      <AppText variant="caption" isSecondary>
-        {t('expectedRange', {
-          age: test.ageYears,
-          acuity: formatAcuity(getLowestExpectedAcuity(test.referralThreshold)),
-        })}
-      </AppText>
+      <View style={[layoutStyles.row, styles.legend]}>
+        <View style={styles.marker} />
+        <AppText variant="caption" isSecondary style={layoutStyles.fill}>
+          {t('expectedRange', {
+            age: test.ageYears,
+            acuity: formatAcuity(lowestExpectedAcuity),
+          })}
+        </AppText>
+      </View>
       <TestWarnings test={test} />
     </Card>
   );
@@ -93,6 +114,17 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.badge,
     backgroundColor: colors.border,
   },
+  /** A triangle that points up at the lowest expected level. */
+  marker: {
+    borderLeftWidth: 5,
+    borderRightWidth: 5,
+    borderBottomWidth: 7,
+    borderLeftColor: 'transparent',
+    borderRightColor: 'transparent',
+    borderBottomColor: colors.textSecondary,
+  },
+  levelMarker: { position: 'absolute', top: 13, alignSelf: 'center' },
+  legend: { marginTop: spacing.xs },
   R: { backgroundColor: colors.rightEye },
   L: { backgroundColor: colors.leftEye },
 }));

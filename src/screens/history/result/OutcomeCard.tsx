@@ -7,10 +7,13 @@ import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { layoutStyles } from '../../../components/common/layoutStyles';
+import { Mascot } from '../../../components/common/Mascot';
 import { OutcomeBadge } from '../../../components/common/OutcomeBadge';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { formatShortDate } from '../../../locales/formats';
 import type { CompletedTest } from '../../../services/api/completedTest';
+import { createThemedStyles } from '../../../styles/theme';
+import { radius, spacing } from '../../../styles/tokens';
 import { interpretTest } from './interpretation';
 
 interface OutcomeCardProps {
@@ -25,13 +28,13 @@ export function OutcomeCard({
   isLatest,
 }: OutcomeCardProps): ReactElement {
   const { t } = useTranslation(['result', 'common']);
+  const styles = useStyles();
   const navigation = useNavigation();
   const { headline, reasons, advice, isRetestOffered } = interpretTest(test);
   const title = t(`headline.${headline}`, { name: childName });
-  const explanation = [
-    ...reasons.map(reason => t(`reason.${reason}`, { age: test.ageYears })),
-    t(`advice.${advice}`),
-  ].join(' ');
+  const findings = reasons
+    .map(reason => t(`reason.${reason}`, { age: test.ageYears }))
+    .join(' ');
   useAnnouncement(`${t(`common:outcome.${test.outcome}`)}. ${title}`);
   return (
     <Card>
@@ -50,11 +53,20 @@ export function OutcomeCard({
       <AppText role="heading" variant="title" maxFontSizeMultiplier={1.6}>
         {title}
       </AppText>
-      <AppText isSecondary>{explanation}</AppText>
+      <AppText isSecondary>{findings}</AppText>
+      <View style={styles.advice}>
+        <Mascot size={44} />
+        <View accessible style={layoutStyles.fill}>
+          <AppText variant="captionStrong" style={styles.adviceTitle}>
+            {t('adviceTitle')}
+          </AppText>
+          <AppText variant="caption">{t(`advice.${advice}`)}</AppText>
+        </View>
+      </View>
       {isLatest && isRetestOffered && (
         <Button
           isCompact
-          variant="tinted"
+          variant="outline"
           icon="refresh"
           label={t('testAgain')}
           onPress={() =>
@@ -65,3 +77,14 @@ export function OutcomeCard({
     </Card>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  advice: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.tint,
+  },
+  adviceTitle: { color: colors.primary },
+}));

@@ -9,22 +9,14 @@ import { ScrollContent } from '../../../components/common/ScrollContent';
 import { Skeleton } from '../../../components/common/Skeleton';
 import type { ScreenProps } from '../../../routes/routeParams';
 import { isCompletedTest } from '../../../services/api/completedTest';
-import { useGetTestResultQuery } from '../../../services/api/testResultsApi';
-import { selectCompletedTest } from '../../../shared/redux/cacheSelectors';
-import { useAppSelector, useChild } from '../../../shared/redux/hooks';
+import { useChild } from '../../../shared/redux/hooks';
+import { useTestResult } from '../../../shared/redux/useTestResult';
 import { CompletedResult } from './CompletedResult';
 
 export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
   const { testId } = route.params;
   const { t } = useTranslation('result');
-  const cachedTest = useAppSelector(state =>
-    selectCompletedTest(state, testId),
-  );
-  const { currentData, error, isError, refetch } = useGetTestResultQuery(
-    testId,
-    { skip: cachedTest !== undefined },
-  );
-  const test = cachedTest ?? currentData;
+  const { test, query } = useTestResult(testId);
   const child = useChild(test?.childId);
 
   if (isCompletedTest(test) && child) {
@@ -33,8 +25,8 @@ export function ResultScreen({ route }: ScreenProps<'Result'>): ReactElement {
   }
 
   function renderStatus(): ReactElement {
-    if (isError) {
-      return <ErrorState error={error} onRetry={refetch} />;
+    if (query.isError) {
+      return <ErrorState error={query.error} onRetry={query.refetch} />;
     }
     if (test && test.status !== 'completed') {
       return (
