@@ -5,16 +5,13 @@ import moment from 'moment';
 
 import { expect } from './fixtures';
 import { receiveMail } from './support/accounts';
+import { getButton } from './support/locators';
 import type { Phone } from './support/phone';
 import { test } from './support/screeningFixtures';
 import { signInThroughUi } from './support/signIn';
 
 const NORMAL = { rightAcuity: 0.9, leftAcuity: 0.9 };
 const NOTIFICATIONS_GRANTED = { notificationPermission: 'granted' } as const;
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
 
 async function getNotificationTimes(phone: Phone): Promise<string[]> {
   return (await phone.getState()).notifications.map(({ sendAt }) => sendAt);
@@ -43,10 +40,10 @@ test('Acceptance check 12: Deletion request', async ({
   await phone.launchApp(guardian, NOTIFICATIONS_GRANTED);
   await expect.poll(() => getNotificationTimes(phone)).toHaveLength(2);
 
-  await pressButton(page, 'Settings');
-  await pressButton(page, 'Request data deletion');
-  await pressButton(page, 'Request deletion');
-  await pressButton(page, 'Delete my account');
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Request data deletion').click();
+  await getButton(page, 'Request deletion').click();
+  await getButton(page, 'Delete my account').click();
 
   await expect(page.getByText('Pending', { exact: true })).toBeVisible();
   // The filter excludes the preview's own controls handle, which has no text or icon.
@@ -74,7 +71,7 @@ test('re-creates the reminders when the cycle changes', async ({
   const dueDate = moment(finishedAt).utcOffset('+09:00').add(3, 'months');
   await phone.launchApp(guardian, NOTIFICATIONS_GRANTED);
   await expect.poll(() => getNotificationTimes(phone)).toHaveLength(2);
-  await pressButton(page, 'Settings');
+  await getButton(page, 'Settings').click();
 
   await page.getByRole('radio', { name: '3 months' }).click();
 
@@ -99,7 +96,7 @@ test('keeps the one-month date when the cycle changes after a Refer', async ({
   });
   const dueDate = moment(finishedAt).utcOffset('+09:00').add(1, 'month');
   await phone.launchApp(guardian);
-  await pressButton(page, 'Settings');
+  await getButton(page, 'Settings').click();
 
   const response = page.waitForResponse(`**/children/${child.id}`);
   await page.getByRole('radio', { name: '12 months' }).click();
@@ -146,8 +143,8 @@ test('leaves nothing of the first account to a second one', async ({
   await phone.launchApp(guardian, NOTIFICATIONS_GRANTED);
   await expect.poll(() => getNotificationTimes(phone)).toHaveLength(2);
 
-  await pressButton(page, 'Settings');
-  await pressButton(page, 'Sign out');
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Sign out').click();
   await page
     .getByRole('dialog')
     .getByRole('button', { name: 'Sign out' })
@@ -165,8 +162,8 @@ test('saves a district that is found by its initial consonants', async ({
   guardian,
 }) => {
   await phone.launchApp(guardian);
-  await pressButton(page, 'Settings');
-  await pressButton(page, 'District');
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'District').click();
 
   await page.getByRole('textbox', { name: 'Search districts' }).fill('ㅎㅇㄷ');
   await page.getByRole('radio', { name: 'Haeundae-gu' }).click();
@@ -183,8 +180,8 @@ test('keeps the chosen language after an offline cold start', async ({
   guardian,
 }) => {
   await phone.launchApp(guardian);
-  await pressButton(page, 'Settings');
-  await pressButton(page, 'Language');
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Language').click();
   await page.getByRole('radio', { name: '한국어' }).click();
   await expect(page.getByRole('heading', { name: '설정' })).toBeVisible();
   await expect.poll(() => readStorage(page)).toMatch(/language\W+ko/);
@@ -204,11 +201,11 @@ test('exports the account’s data', async ({
 }) => {
   await seed.createCompletedTest(child.id, NORMAL);
   await phone.launchApp(guardian);
-  await pressButton(page, 'Settings');
+  await getButton(page, 'Settings').click();
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    pressButton(page, 'Save a copy of your data'),
+    getButton(page, 'Save a copy of your data').click(),
   ]);
 
   expect(

@@ -1,10 +1,5 @@
-import type { Page } from '@playwright/test';
-
+import { getButton } from '../support/locators';
 import { expect, LONG_NAMES, test } from './fixtures';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
 
 test('Settings for a guardian', async ({
   page,
@@ -19,15 +14,15 @@ test('Settings for a guardian', async ({
   await seed.createCompletedTest(child.id, { rightAcuity: 0.4, leftAcuity: 1 });
   await seed.createChild(guardian, { name: LONG_NAMES[language] });
   await phone.launchApp(guardian, { notificationPermission: 'denied' });
-  await pressButton(page, t('common:settings'));
+  await getButton(page, t('common:settings')).click();
   await captureScreen('guardian');
 
-  await pressButton(page, t('auth:signOut'));
+  await getButton(page, t('auth:signOut')).click();
   await captureScreen('sign-out-sheet');
-  await pressButton(page, t('common:cancel'));
+  await getButton(page, t('common:cancel')).click();
 
   await phone.setOffline(true);
-  await pressButton(page, t('settings:region.label'));
+  await getButton(page, t('settings:region.label')).click();
   await page.getByRole('radio', { name: t('settings:region.other') }).click();
   await expect(page.getByText(t('errors:network_error'))).toBeVisible();
   await captureScreen('region-sheet-offline');
@@ -42,12 +37,12 @@ test('Settings for a coordinator, and the licences', async ({
 }) => {
   const { coordinator } = await seed.createClinic();
   await phone.launchApp(coordinator);
-  await pressButton(page, t('common:settings'));
+  await getButton(page, t('common:settings')).click();
   await captureScreen('coordinator');
 
-  await pressButton(page, t('settings:licenses.title'));
+  await getButton(page, t('settings:licenses.title')).click();
   await captureScreen('licenses');
-  await pressButton(page, 'Pretendard');
+  await getButton(page, 'Pretendard').click();
   await captureScreen('license-sheet');
 });
 
@@ -59,11 +54,11 @@ test('the district picker', async ({
   t,
   captureScreen,
 }) => {
-  await phone.launchApp(await seed.createGuardian({ district: '11140' }));
+  await phone.launchApp(await seed.createGuardian());
   const restoreRequests = await phone.failRequests('/districts');
   const releaseRequests = await phone.holdRequests('/districts');
-  await pressButton(page, t('common:settings'));
-  await pressButton(page, t('settings:district.label'));
+  await getButton(page, t('common:settings')).click();
+  await getButton(page, t('settings:district.label')).click();
   await captureScreen('districts-loading');
 
   releaseRequests();
@@ -71,7 +66,7 @@ test('the district picker', async ({
   await captureScreen('districts-error');
 
   await restoreRequests();
-  await pressButton(page, t('common:tryAgain'));
+  await getButton(page, t('common:tryAgain')).click();
   await expect(page.getByRole('radio', { checked: true })).toBeVisible();
   await captureScreen('districts');
 
@@ -86,14 +81,14 @@ test('the district picker', async ({
 
 test('deletion', async ({ page, phone, seed, t, captureScreen }) => {
   await phone.launchApp(await seed.createGuardian());
-  await pressButton(page, t('common:settings'));
-  await pressButton(page, t('settings:deletion.label'));
+  await getButton(page, t('common:settings')).click();
+  await getButton(page, t('settings:deletion.label')).click();
   await captureScreen('deletion');
 
-  await pressButton(page, t('settings:deletion.request'));
+  await getButton(page, t('settings:deletion.request')).click();
   await captureScreen('deletion-sheet');
 
-  await pressButton(page, t('settings:deletion.confirm'));
+  await getButton(page, t('settings:deletion.confirm')).click();
   await expect(page.getByText(t('settings:pending.deadline'))).toBeVisible();
   await captureScreen('deletion-pending');
 });

@@ -45,7 +45,7 @@ export const settings = {
     resultCount_other: '{{count}} districts found',
     emptyTitle: 'No district found',
     emptyMessage:
-      'Search for a city, gun or gu, not a dong or a street. Korean and English both work.',
+      'Search for a city, county or district, such as Suwon or Mapo-gu, in English or Korean.',
   },
   privacySection: 'Privacy',
   export: {

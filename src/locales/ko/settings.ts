@@ -43,7 +43,7 @@ export const settings: Translation<typeof english> = {
     resultCount_one: '지역 {{count}}곳을 찾았어요',
     resultCount_other: '지역 {{count}}곳을 찾았어요',
     emptyTitle: '찾는 지역이 없어요',
-    emptyMessage: '동이나 도로명이 아닌 시·군·구 이름으로 검색해 보세요.',
+    emptyMessage: '동이나 도로명이 아닌 시·군·구 이름으로 찾아보세요.',
   },
   privacySection: '개인정보',
   export: {
@@ -59,7 +59,7 @@ export const settings: Translation<typeof english> = {
     consequencesTitle: '삭제하면 이렇게 돼요',
     consequences: {
       data: '아이 정보와 검사 기록, 사진이 모두 삭제돼요.',
-      appointments: '진행 중인 예약은 바로 취소되고 병원에도 알려요.',
+      appointments: '진행 중인 예약은 바로 취소되고 안과에도 알려요.',
       reminders: '알림이 멈추고, 이 휴대폰에 저장된 결과도 지워져요.',
       inbox: '병원의 예약 요청과 진료 시간을 바로 볼 수 없게 돼요.',
       clinic: '병원의 진료 시간과 예약은 그대로 남아요.',

@@ -32,6 +32,15 @@ test('marks the saved district', async () => {
   );
 });
 
+test('lists the saved district first', async () => {
+  api.onGet('/districts').reply(200, buildPage([HAEUNDAE, MAPO]));
+  await renderApp({ route: { name: 'DistrictPicker' } });
+
+  const [firstRow] = await screen.findAllByRole('radio');
+
+  expect(firstRow).toHaveTextContent(/Mapo-gu/);
+});
+
 test('filters by a Korean query while the app is in English', async () => {
   await renderPicker();
 

@@ -28,12 +28,24 @@ import { createDistrictSearch } from './districtSearch';
 
 const MAX_QUERY_LENGTH = 60;
 
+function moveToFront(
+  districts: District[],
+  code: string | undefined,
+): District[] {
+  return [
+    ...districts.filter(district => district.code === code),
+    ...districts.filter(district => district.code !== code),
+  ];
+}
+
 export function DistrictPickerScreen({
   navigation,
 }: ScreenProps<'DistrictPicker'>): ReactElement {
   const { t, i18n } = useTranslation('settings', { keyPrefix: 'district' });
   const styles = useStyles();
   const savedCode = useUser()?.district?.code;
+  // Fixed on opening, so that the rows do not move while a choice is saved.
+  const [pinnedCode] = useState(savedCode);
   const [query, setQuery] = useState('');
   const { data: districts, error, isError, refetch } = useListDistrictsQuery();
   const [updateUser, update] = useUpdateUserMutation();
@@ -42,8 +54,8 @@ export function DistrictPickerScreen({
     : savedCode;
 
   const searchDistricts = useMemo(
-    () => districts && createDistrictSearch(districts),
-    [districts],
+    () => districts && createDistrictSearch(moveToFront(districts, pinnedCode)),
+    [districts, pinnedCode],
   );
   const matches = useMemo(
     () => searchDistricts?.(query),
