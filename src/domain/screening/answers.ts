@@ -1,5 +1,6 @@
 import {
   type Answer,
+  drawDirection,
   getLevelAcuity,
   getStageProgress,
   type Trial,
@@ -13,6 +14,17 @@ import {
 /** Makes a repeated direction visible, and absorbs the second tap of a double tap. */
 export const BLANK_DURATION_MS = 400;
 
+export function showSymbol(
+  state: ScreeningState,
+  environment: ScreeningEnvironment,
+): ScreeningState {
+  return {
+    ...state,
+    direction: drawDirection(environment.random),
+    isSymbolScorable: state.check.status === 'green',
+  };
+}
+
 export function recordAnswer(
   state: ScreeningState,
   answer: Answer,
@@ -23,7 +35,8 @@ export function recordAnswer(
     return state;
   }
   const now = environment.now();
-  if (check.status !== 'green' || check.distanceM === null) {
+  const isScorable = state.isSymbolScorable && check.status === 'green';
+  if (!isScorable || check.distanceM === null) {
     return { ...startBlank(state, now), isLastAnswerRejected: true };
   }
   const trial: Trial = {
@@ -72,6 +85,25 @@ export function confirmAnswers(
   }
   const phase = state.eye === 'R' ? 'resting' : 'finished';
   return { ...state, confirmedTrialCount, phase };
+}
+
+/**
+ * Handles a frame that is not green but does not pause yet. It may show a peek or a
+ * step forward, so neither the unconfirmed answers nor the current symbol can count.
+ */
+export function rejectUnconfirmedAnswers(
+  state: ScreeningState,
+  now: number,
+): ScreeningState {
+  if (state.trials.length === state.confirmedTrialCount) {
+    return { ...state, isSymbolScorable: false };
+  }
+  return {
+    ...startBlank(state, now),
+    phase: 'presenting',
+    trials: state.trials.slice(0, state.confirmedTrialCount),
+    isLastAnswerRejected: true,
+  };
 }
 
 function startBlank(state: ScreeningState, now: number): ScreeningState {

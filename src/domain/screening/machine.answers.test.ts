@@ -59,6 +59,16 @@ describe('levels', () => {
   });
 });
 
+test('a finished test cannot be abandoned', () => {
+  simulator.answerConfirmedLevels([0]);
+  simulator.dispatch({ type: 'restEnded' });
+  simulator.startStage().answerConfirmedLevels([0]);
+
+  simulator.dispatch({ type: 'abandoned', reason: 'exit' });
+
+  expect(simulator.state.phase).toBe('finished');
+});
+
 describe('taps', () => {
   test('a trial stores the distance at that moment', () => {
     simulator.sendFrames({ distanceM: 2.9 }, { distanceM: 2.9 });
@@ -89,6 +99,31 @@ describe('taps', () => {
       });
     },
   );
+
+  test.each([{ distanceM: 2 }, { eyeCovered: 'unclear' }] as const)(
+    'a symbol shown during the frame %j is not scored once the check is green again',
+    frame => {
+      simulator.sendFrames(frame);
+      simulator.sendFrame();
+
+      simulator.answerSymbol();
+
+      expect(simulator.state).toMatchObject({
+        trials: [],
+        isLastAnswerRejected: true,
+      });
+    },
+  );
+
+  test('the symbol that replaces a rejected one is scored', () => {
+    simulator.sendFrames({ eyeCovered: 'unclear' });
+    simulator.sendFrame();
+    simulator.answerSymbol();
+
+    simulator.answerSymbol();
+
+    expect(simulator.state.trials).toHaveLength(1);
+  });
 
   test('an answer on a stale frame is not scored', () => {
     simulator.advanceTime(5000);
@@ -137,6 +172,33 @@ describe('confirmation', () => {
     simulator.sendFrame({ eyeCovered: 'none' });
 
     expect(simulator.state.trials.map(trial => trial.id)).toEqual(['trial-0']);
+  });
+
+  test.each([
+    { distanceM: 2 },
+    { distanceM: null },
+    { eyeCovered: 'unclear' },
+  ] as const)(
+    'the single frame %j discards the answers before it without a pause',
+    frame => {
+      simulator.answerSymbol();
+
+      simulator.sendFrames(frame);
+      simulator.sendFrame();
+
+      expect(simulator.state).toMatchObject({
+        phase: 'presenting',
+        trials: [],
+      });
+    },
+  );
+
+  test("an unclear frame after a stage's last answers shows symbols again", () => {
+    simulator.answerLevel(0);
+
+    simulator.sendFrames({ eyeCovered: 'unclear' });
+
+    expect(simulator.state.direction).not.toBeNull();
   });
 
   test('a frame captured before an answer does not confirm it', () => {

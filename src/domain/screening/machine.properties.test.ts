@@ -109,6 +109,14 @@ test('only a later frame with the right cover and distance confirms a trial', ()
   });
 });
 
+test('no unconfirmed answer outlasts a frame that is not green', () => {
+  assertInvariant(() => ({ state }) => {
+    if (state.check.observation !== null && state.check.status !== 'green') {
+      expect(state.trials).toHaveLength(state.confirmedTrialCount);
+    }
+  });
+});
+
 test('final trials never change, so an upload is never contradicted', () => {
   assertInvariant(() => {
     let previousIds = '';

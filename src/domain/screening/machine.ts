@@ -1,4 +1,11 @@
-import { confirmAnswers, recordAnswer, undoAnswer } from './answers';
+import {
+  confirmAnswers,
+  recordAnswer,
+  rejectUnconfirmedAnswers,
+  showSymbol,
+  undoAnswer,
+} from './answers';
+import { endInterruption, pauseTest, startInterruption } from './pauses';
 import {
   addObservation,
   createPositionCheck,
@@ -11,19 +18,16 @@ import {
   isReadyToStart,
   type Observation,
 } from './positionCheck';
-import { drawDirection } from './procedure';
 import {
   type AbandonReason,
-  type Interruption,
   isAnalysisActive,
   isStageRunning,
-  type PauseReason,
   type ScreeningEnvironment,
   type ScreeningEvent,
   type ScreeningState,
 } from './state';
 
-export const MAX_PAUSE_DURATION_MS = 120_000;
+const MAX_PAUSE_DURATION_MS = 120_000;
 export const MAX_CONSECUTIVE_FAILURE_COUNT = 3;
 
 /** Returns the state after `event`, or `state` itself when nothing changes. */
@@ -63,7 +67,9 @@ function applyEvent(
     case 'interruptionEnded':
       return endInterruption(state, event.interruption, now);
     case 'abandoned':
-      return abandonTest(state, event.reason);
+      return state.phase === 'finished'
+        ? state
+        : abandonTest(state, event.reason);
   }
 }
 
@@ -97,9 +103,7 @@ function applyTick(
     state.phase === 'presenting' &&
     state.direction === null &&
     now >= state.blankUntil;
-  return isBlankOver
-    ? { ...state, direction: drawDirection(environment.random) }
-    : state;
+  return isBlankOver ? showSymbol(state, environment) : state;
 }
 
 function updateCountdown(state: ScreeningState, now: number): ScreeningState {
@@ -118,11 +122,10 @@ function startStage(
   environment: ScreeningEnvironment,
 ): ScreeningState {
   return {
-    ...state,
+    ...showSymbol(state, environment),
     phase: 'presenting',
     hasStageStarted: true,
     countdownSeconds: null,
-    direction: drawDirection(environment.random),
     pause: null,
   };
 }
@@ -150,6 +153,9 @@ function applyObservation(
   if (coverFault !== null) {
     return pauseTest(current, coverFault, now);
   }
+  if (check.status !== 'green') {
+    return rejectUnconfirmedAnswers(current, now);
+  }
   return isPositionVerified(check)
     ? confirmAnswers(current, observation.capturedAt)
     : current;
@@ -166,63 +172,6 @@ function applyAnalysisFailure(
   return consecutiveFailureCount < MAX_CONSECUTIVE_FAILURE_COUNT
     ? { ...state, consecutiveFailureCount }
     : startInterruption(state, 'analyzerFailure', now);
-}
-
-/** Hides the symbol and discards the answers that no green frame has confirmed. */
-function pauseTest(
-  state: ScreeningState,
-  reason: PauseReason,
-  now: number,
-): ScreeningState {
-  return {
-    ...state,
-    phase: 'positioning',
-    countdownSeconds: null,
-    direction: null,
-    trials: state.trials.slice(0, state.confirmedTrialCount),
-    isLastAnswerRejected: false,
-    pause: state.pause ?? { reason, startedAt: now },
-  };
-}
-
-function startInterruption(
-  state: ScreeningState,
-  interruption: Interruption,
-  now: number,
-): ScreeningState {
-  if (state.interruptions.includes(interruption)) {
-    return state;
-  }
-  const interrupted = {
-    ...state,
-    check: createPositionCheck(now),
-    interruptions: [...state.interruptions, interruption],
-    consecutiveFailureCount: 0,
-  };
-  return state.phase === 'resting' || state.phase === 'finished'
-    ? interrupted
-    : pauseTest(interrupted, interruption, now);
-}
-
-function endInterruption(
-  state: ScreeningState,
-  interruption: Interruption,
-  now: number,
-): ScreeningState {
-  if (!state.interruptions.includes(interruption)) {
-    return state;
-  }
-  const interruptions = state.interruptions.filter(
-    other => other !== interruption,
-  );
-  // Getting into position for an eye's first symbol has no time limit.
-  const isPauseOver = interruptions.length === 0 && !state.hasStageStarted;
-  return {
-    ...state,
-    check: createPositionCheck(now),
-    interruptions,
-    pause: isPauseOver ? null : state.pause,
-  };
 }
 
 function endRest(state: ScreeningState, now: number): ScreeningState {

@@ -1,7 +1,10 @@
 import { type Direction, DIRECTIONS } from '../optotype';
 
-export type Eye = 'R' | 'L';
-export type Answer = Direction | 'unsure';
+export const EYES = ['R', 'L'] as const;
+export const ANSWERS = [...DIRECTIONS, 'unsure'] as const;
+
+export type Eye = (typeof EYES)[number];
+export type Answer = (typeof ANSWERS)[number];
 
 export const SYMBOLS_PER_LEVEL = 5;
 export const LEVEL_COUNT = 10;

@@ -41,12 +41,14 @@ export interface ScreeningState {
   countdownSeconds: number | null;
   /** The symbol on screen, or null when none is shown. */
   direction: Direction | null;
+  /** Whether the check was green for as long as this symbol has been shown. */
+  isSymbolScorable: boolean;
   /** Epoch milliseconds at which the blank between symbols ends. */
   blankUntil: number;
   trials: readonly Trial[];
   /** Length of the prefix of `trials` that a later green frame has confirmed. */
   confirmedTrialCount: number;
-  /** Whether the last tap was not scored because the check was not green. */
+  /** Whether the last answer was not scored because the check was not green. */
   isLastAnswerRejected: boolean;
   interruptions: readonly Interruption[];
   consecutiveFailureCount: number;
@@ -82,6 +84,7 @@ export function createScreeningState(now: number): ScreeningState {
     check: createPositionCheck(now),
     countdownSeconds: null,
     direction: null,
+    isSymbolScorable: false,
     blankUntil: now,
     trials: [],
     confirmedTrialCount: 0,
@@ -96,6 +99,10 @@ export function createScreeningState(now: number): ScreeningState {
 /** True on Test Run. */
 export function isStageRunning({ phase }: ScreeningState): boolean {
   return phase === 'presenting' || phase === 'confirming';
+}
+
+export function hasEnded({ phase }: ScreeningState): boolean {
+  return phase === 'finished' || phase === 'abandoned';
 }
 
 export function isAnalysisActive(state: ScreeningState): boolean {
