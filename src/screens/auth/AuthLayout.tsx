@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StatusBar, View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/common/AppText';
+import { FormScrollView } from '../../components/common/FormScrollView';
 import { layoutStyles } from '../../components/common/layoutStyles';
 import { Screen } from '../../components/common/Screen';
 import { createThemedStyles, useTheme } from '../../styles/theme';
@@ -33,10 +34,7 @@ export function AuthLayout({
       <StatusBar
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />
-      <ScrollView
-        contentContainerStyle={layoutStyles.grow}
-        keyboardShouldPersistTaps="handled"
-      >
+      <FormScrollView contentContainerStyle={layoutStyles.grow}>
         <View style={[layoutStyles.column, styles.introduction]}>
           {brand}
           <AppText
@@ -52,7 +50,7 @@ export function AuthLayout({
         <View style={styles.panel}>
           <View style={[layoutStyles.column, styles.form]}>{children}</View>
         </View>
-      </ScrollView>
+      </FormScrollView>
     </Screen>
   );
 }

@@ -65,6 +65,16 @@ test('requires both consents to create an account', async () => {
   expect(api.history.post).toHaveLength(0);
 });
 
+test('reports missing consents together with a malformed address', async () => {
+  await renderApp({ user: null });
+  fireEvent.press(screen.getByRole('tab', { name: 'Create account' }));
+
+  submitEmail('');
+
+  expect(await screen.findByText(/Both agreements/)).toBeOnTheScreen();
+  expect(screen.getByText(/Enter an e-mail address/)).toBeOnTheScreen();
+});
+
 test('links the consents to the privacy notice', async () => {
   await renderApp({ user: null });
   fireEvent.press(screen.getByRole('tab', { name: 'Create account' }));

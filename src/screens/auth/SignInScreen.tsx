@@ -26,22 +26,30 @@ const MODES = ['signIn', 'createAccount'] as const;
 // The server checks the address in full.
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+$/;
 
-const signInSchema = v.pipe(
-  v.object({
-    mode: v.picklist(MODES),
-    email: v.pipe(
-      v.string(),
-      v.trim(),
-      v.toLowerCase(),
-      v.regex(EMAIL_PATTERN),
-    ),
-    consents: v.object({ personalData: v.boolean(), healthData: v.boolean() }),
-  }),
-  v.forward(
-    v.check(form => form.mode === 'signIn' || hasAllConsents(form.consents)),
-    ['consents'],
-  ),
+const emailSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.toLowerCase(),
+  v.regex(EMAIL_PATTERN),
 );
+
+const consentsSchema = v.object({
+  personalData: v.boolean(),
+  healthData: v.boolean(),
+});
+
+const signInSchema = v.variant('mode', [
+  v.object({
+    mode: v.literal('signIn'),
+    email: emailSchema,
+    consents: consentsSchema,
+  }),
+  v.object({
+    mode: v.literal('createAccount'),
+    email: emailSchema,
+    consents: v.pipe(consentsSchema, v.check(hasAllConsents)),
+  }),
+]);
 
 type SignInFormValues = v.InferOutput<typeof signInSchema>;
 

@@ -9,6 +9,7 @@ import { FieldError } from '../../components/common/Field';
 import { layoutStyles } from '../../components/common/layoutStyles';
 import { Mascot } from '../../components/common/Mascot';
 import { Notice } from '../../components/common/Notice';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { resolveLanguage } from '../../locales/language';
 import type { ScreenProps } from '../../routes/routeParams';
 import { getErrorCode } from '../../services/api/apiError';
@@ -35,6 +36,7 @@ export function VerifyCodeScreen({
   const [requestCode, resend] = useRequestCodeMutation();
   const verification = useCodeVerification(email);
   const { error, isAccountMissing } = verification;
+  useAnnouncement(resend.isSuccess ? t('code.sentAgain') : null);
 
   const grantedConsents = hasAllConsents(consents) ? consents : undefined;
   const isCodeRefused = getErrorCode(error)?.startsWith('code_') ?? false;
@@ -105,7 +107,7 @@ export function VerifyCodeScreen({
       />
       {isCodeRefused && <FieldError message={getErrorMessage(error)} />}
       {!isCodeRefused && !isAccountMissing && (
-        <AppText variant="caption" isSecondary aria-live="polite">
+        <AppText variant="caption" isSecondary>
           {resend.isSuccess ? t('code.sentAgain') : t('code.hint')}
         </AppText>
       )}
