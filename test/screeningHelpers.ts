@@ -97,3 +97,10 @@ export async function failLevel() {
   }
   await advanceTime(500);
 }
+
+export async function finishBothEyes() {
+  await failLevel();
+  setAnalysis({ eyeCovered: 'R' });
+  pressButton('Test the left eye');
+  await failLevel();
+}

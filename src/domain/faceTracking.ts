@@ -1,5 +1,10 @@
 import type { Rectangle, Size } from './geometry';
 
+/** At 3 m the pupils are about 24 px apart, so a crop keeps fine detail. */
+export const CROP_JPEG_QUALITY = 90;
+/** Keeps a test's upload under 5 MB. docs/screening.md has the effect on accuracy. */
+export const WHOLE_FRAME_JPEG_QUALITY = 40;
+
 const CROP_TO_FACE_RATIO = 3;
 /** A face wider than this share of the frame is the guardian's, beside the phone. */
 const MAX_TRACKED_FACE_WIDTH_RATIO = 0.12;

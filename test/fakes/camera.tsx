@@ -13,7 +13,7 @@ export function buildCapturedFrame(overrides: Partial<CapturedFrame> = {}) {
     width: 1080,
     height: 1920,
     focalLengthPx: 1400,
-    encodeJpeg: jest.fn(async (_region?: Rectangle) => ({
+    encodeJpeg: jest.fn(async (_quality: number, _region?: Rectangle) => ({
       uri: 'file:///frame.jpg',
       name: 'frame.jpg',
       type: 'image/jpeg',

@@ -8,7 +8,6 @@ import type {
 import { getPreviewState, usePreviewState } from '../previewStore';
 import { drawRoom, FOCAL_LENGTH_PX, FRAME_SIZE } from '../room/drawRoom';
 
-const JPEG_QUALITY = 0.9;
 /** A browser reports no focal length. This ratio to the frame's long side is a 65° field of view. */
 const WEBCAM_FOCAL_LENGTH_RATIO = 0.785;
 
@@ -21,12 +20,12 @@ function createCapturedFrame(
     width,
     height,
     focalLengthPx: getPreviewState().hasFocalLength ? focalLengthPx : null,
-    encodeJpeg(region = { x: 0, y: 0, width, height }) {
+    encodeJpeg(quality, region = { x: 0, y: 0, width, height }) {
       const canvas = new OffscreenCanvas(region.width, region.height);
       canvas.getContext('2d')!.drawImage(bitmap, -region.x, -region.y);
       return canvas.convertToBlob({
         type: 'image/jpeg',
-        quality: JPEG_QUALITY,
+        quality: quality / 100,
       });
     },
     release: async () => bitmap.close(),

@@ -30,7 +30,7 @@ export const children = {
     namePlaceholder: 'What you call your child',
     birthDate: 'Birth date',
     birthDatePlaceholder: 'Choose a date',
-    birthDateHint: 'The test is for ages 3 to 12, and is judged by age.',
+    birthDateHint: 'For ages 3 to 12. Results depend on age.',
     sex: 'Sex (optional)',
     female: 'Girl',
     male: 'Boy',

@@ -31,7 +31,7 @@ export const screening = {
     option: { withGlasses: 'Glasses on', withoutGlasses: 'No glasses' },
     cover: 'An eye cover is ready',
     coverAdvice: 'A patch, a big spoon or a flat palm',
-    incomplete: 'First tick light, eye cover and glasses',
+    incomplete: 'Confirm light, eye cover and glasses first',
   },
   symptoms: {
     title: 'Have you noticed any of these?',
@@ -49,7 +49,7 @@ export const screening = {
     practiceFirst: 'Practise pointing first',
     practiceDescription: 'A one-minute game with no score',
     distance: 'Measure 3 m with a tape',
-    distanceDescription: 'Makes the distance check more exact',
+    distanceDescription: 'For a more exact distance',
     screen: 'Check the screen size',
     screenDescription: 'Keeps the symbols at their true size',
     measured: 'Done',
@@ -203,7 +203,20 @@ export const screening = {
     title: 'All done. Great job!',
     message: 'You can uncover your eye now.',
     saving: 'Getting the result…',
-    saveFailed: 'The answers are still on this phone. Stay here and try again.',
+  },
+  unsent: {
+    waiting: {
+      title: 'The result is waiting',
+      message:
+        'The answers are saved on this phone. We’ll send them as soon as we can connect.',
+    },
+    refused: {
+      title: 'This test couldn’t be scored',
+      message: 'We couldn’t save its answers. Please take the test again.',
+    },
+    dismiss: 'Got it',
+    signOutWarning:
+      'A finished test hasn’t been sent yet. If you sign out now, its result is lost.',
   },
   exit: {
     title: 'Stop the test?',

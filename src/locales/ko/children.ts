@@ -49,7 +49,7 @@ export const children: Translation<typeof english> = {
     nameTooLong: '이름은 30자까지 쓸 수 있어요.',
     nameInvalid: '이름에 저장할 수 없는 문자가 있어요.',
     birthDateRequired: '생년월일을 선택해 주세요.',
-    birthDateInFuture: '생년월일은 오늘 이후일 수 없어요.',
+    birthDateInFuture: '미래 날짜는 선택할 수 없어요.',
     birthDateInvalid: '생년월일을 확인해 주세요.',
   },
 };

@@ -93,14 +93,14 @@ export const screening: Translation<typeof english> = {
     permission: {
       title: '검사에 카메라가 필요해요',
       message:
-        '아이가 3 m 거리에서 맞는 눈을 가렸는지 카메라로 확인해요. 영상은 녹화하지 않아요. 설정에서 카메라를 허용해 주세요.',
+        '아이가 3 m 거리에서 눈을 바르게 가렸는지 카메라로 확인해요. 영상은 녹화하지 않아요. 설정에서 카메라를 허용해 주세요.',
     },
   },
   practice: {
     title: '연습',
     question: '다리가 어느 쪽을 가리키나요?',
     instruction:
-      '휴대폰을 팔 길이만큼 떨어뜨려 보여 주세요. 아이 손과 같은 쪽을 향한 화살표를 눌러요.',
+      '팔 길이만큼 떨어져서 보여 주고, 아이가 가리키는 쪽 화살표를 눌러 주세요.',
     correct: '맞았어요! 이번에는요?',
     retry: '이렇게 같이 가리켜 봐요',
     doneTitle: '정말 잘 가리켰어요!',
@@ -112,13 +112,13 @@ export const screening: Translation<typeof english> = {
   position: {
     title: { R: '오른쪽 눈 먼저', L: '이번엔 왼쪽 눈' },
     paused: '잠시 멈춤',
-    pauseNote: '2분 안에 이어서 해 주세요. 마지막 답은 다시 물을 수 있어요.',
+    pauseNote: '2분 안에 이어서 해 주세요. 마지막 문제는 다시 나올 수 있어요.',
     pauseCause: {
       distance: '거리가 달라져서 멈췄어요',
       cover: '눈가리개가 움직여서 멈췄어요',
       face: '아이가 잘 보이지 않아서 멈췄어요',
       connection: '연결 문제로 멈췄어요',
-      device: '휴대폰에서 다른 작업이 끼어들어 멈췄어요',
+      device: '전화나 다른 앱 때문에 멈췄어요',
     },
     gauge: '거리 {{distance}}미터. 2.8에서 3.2미터 사이여야 해요.',
     gaugeEmpty: '아직 거리를 재지 못했어요. 2.8에서 3.2미터 사이여야 해요.',
@@ -160,7 +160,7 @@ export const screening: Translation<typeof english> = {
       message: '카메라를 쓰는 다른 앱이나 통화를 끝내 주세요.',
     },
     analyzerFailure: {
-      title: '확인할 수 없어요',
+      title: '거리를 확인할 수 없어요',
       message: '서버가 응답하지 않아요. 진행한 내용은 그대로 있어요.',
     },
   },
@@ -177,7 +177,7 @@ export const screening: Translation<typeof english> = {
       unsure: '모르겠어요',
     },
     undo: '되돌리기',
-    rejected: '이번 답은 빼고 다시 물어요.',
+    rejected: '방금 답은 빼고 다시 해요.',
     confirming: '눈을 계속 가리고 있어요',
   },
   rest: {
@@ -191,10 +191,22 @@ export const screening: Translation<typeof english> = {
   finish: {
     header: '검사 완료',
     title: '다 끝났어요. 참 잘했어요!',
-    message: '이제 가린 눈을 떼도 돼요.',
+    message: '이제 눈가리개를 떼도 돼요.',
     saving: '결과를 가져오고 있어요',
-    saveFailed:
-      '답은 이 휴대폰에 그대로 있어요. 이 화면에서 다시 시도해 주세요.',
+  },
+  unsent: {
+    waiting: {
+      title: '결과를 기다리고 있어요',
+      message:
+        '답은 이 휴대폰에 저장해 뒀어요. 연결되는 대로 자동으로 보낼게요.',
+    },
+    refused: {
+      title: '이번 검사는 채점하지 못했어요',
+      message: '답을 저장할 수 없었어요. 검사를 다시 해 주세요.',
+    },
+    dismiss: '알겠어요',
+    signOutWarning:
+      '아직 보내지 못한 검사가 있어요. 지금 로그아웃하면 그 결과는 사라져요.',
   },
   exit: {
     title: '검사를 그만할까요?',

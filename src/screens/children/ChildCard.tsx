@@ -11,10 +11,12 @@ import { IconButton } from '../../components/common/IconButton';
 import { layoutStyles } from '../../components/common/layoutStyles';
 import { getAgeInYears } from '../../domain/age';
 import type { Child } from '../../services/api/types';
+import { useAppSelector } from '../../shared/redux/hooks';
 import { createThemedStyles, useTheme } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
 import { DueDate } from './DueDate';
 import { LatestResult } from './LatestResult';
+import { UnsentResult } from './UnsentResult';
 
 export function ChildCard({ child }: { child: Child }): ReactElement {
   const { id: childId, name, latestCompletedTest } = child;
@@ -22,6 +24,9 @@ export function ChildCard({ child }: { child: Child }): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
+  const unsentTests = useAppSelector(state => state.unsentTests.tests).filter(
+    test => test.childId === childId,
+  );
   const age = t('common:age', {
     count: getAgeInYears(child.birthDate, new Date()),
   });
@@ -44,9 +49,11 @@ export function ChildCard({ child }: { child: Child }): ReactElement {
           onPress={() => navigation.navigate('ChildForm', { childId })}
         />
       </View>
-      {latestCompletedTest ? (
-        <LatestResult test={latestCompletedTest} />
-      ) : (
+      {unsentTests.map(({ testId }) => (
+        <UnsentResult key={testId} testId={testId} />
+      ))}
+      {latestCompletedTest && <LatestResult test={latestCompletedTest} />}
+      {!latestCompletedTest && unsentTests.length === 0 && (
         <View style={styles.noTests}>
           <AppText isSecondary align="center">
             {t('card.noTests')}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { ConfirmationSheet } from '../../components/common/ConfirmationSheet';
 import { layoutStyles } from '../../components/common/layoutStyles';
-import { isAnalysisActive } from '../../domain/screening/state';
+import { hasEnded, isAnalysisActive } from '../../domain/screening/state';
 import type { ScreenProps } from '../../routes/routeParams';
 import { CameraHeader, CameraViewport } from './camera/CameraViewport';
 import { useScreeningSession } from './session/useScreeningSession';
@@ -24,11 +24,11 @@ export function ScreeningScreen({
 }: ScreenProps<'Screening'>): ReactElement {
   const { childId, testId, distanceModel } = route.params;
   const { t } = useTranslation('screening');
-  const { state, camera, saving, sendEvent, submitAnswer, undoAnswer } =
-    useScreeningSession(testId, distanceModel);
+  const { state, camera, sendEvent, submitAnswer, undoAnswer } =
+    useScreeningSession({ testId, childId }, distanceModel);
   const { density } = useDisplayMetrics();
   const [isExitRequested, setIsExitRequested] = useState(false);
-  const isInProgress = state.phase !== 'abandoned' && !saving.isSaved;
+  const isInProgress = !hasEnded(state);
 
   const requestExit = useCallback(() => setIsExitRequested(true), []);
   const showResult = useCallback(
@@ -70,7 +70,7 @@ export function ScreeningScreen({
           />
         );
       case 'finished':
-        return <FinishView saving={saving} onFinish={showResult} />;
+        return <FinishView testId={testId} onFinish={showResult} />;
       case 'abandoned':
         return (
           <AbandonedView

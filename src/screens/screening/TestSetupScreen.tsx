@@ -138,15 +138,16 @@ function TestSetup({ child, navigation }: TestSetupProps): ReactElement {
     >
       <ScrollContent>
         <SetupGuide />
+        {/* The request already holds the answers, so a change now would not be recorded. */}
         <SetupChecklist
           checklist={checklist}
           wearsGlasses={child.wearsGlasses}
-          onChange={setChecklist}
+          onChange={next => !start.isStarting && setChecklist(next)}
         />
         <SymptomCard
           childId={child.id}
           symptoms={symptoms}
-          onChange={setSymptoms}
+          onChange={next => !start.isStarting && setSymptoms(next)}
         />
         <PreparationLinks
           childId={child.id}

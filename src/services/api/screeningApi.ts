@@ -6,6 +6,10 @@ import type { Schemas, VisionTest } from './types';
 export type FrameAnalysis = Schemas['FrameAnalysis'];
 export type StartTestRequest = Schemas['StartTestRequest'];
 export type Symptom = VisionTest['symptoms'][number];
+export type TrialInput = Schemas['RecordTrialsRequest']['trials'][number];
+
+/** The options of a mutation whose result no component reads from the store. */
+export const UNTRACKED = { track: false };
 
 type TestScoped<Request> = Request & { testId: string };
 

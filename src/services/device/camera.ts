@@ -14,8 +14,8 @@ export interface CapturedFrame {
   height: number;
   /** Focal length in this frame's pixels, or null when the device reports none. */
   focalLengthPx: number | null;
-  /** Encodes `region`, or the whole frame, without scaling. */
-  encodeJpeg(region?: Rectangle): Promise<UploadPart>;
+  /** Encodes `region`, or the whole frame, without scaling. `quality` is from 1 to 100. */
+  encodeJpeg(quality: number, region?: Rectangle): Promise<UploadPart>;
   /** Frees the pixels and deletes every file that `encodeJpeg` wrote. */
   release(): Promise<void>;
 }

@@ -1,4 +1,5 @@
 import { createSlice, type Draft } from '@reduxjs/toolkit';
+import moment from 'moment';
 
 import { accountApi } from '../../services/api/accountApi';
 import { childrenApi } from '../../services/api/childrenApi';
@@ -74,7 +75,14 @@ function storeLatestTest(
   { payload: test }: { payload: VisionTest },
 ): void {
   const child = findChild(state, test.childId);
-  if (child) {
+  if (!child) {
+    return;
+  }
+  const latestFinishedAt = child.latestCompletedTest?.finishedAt;
+  if (latestFinishedAt && moment(test.finishedAt).isBefore(latestFinishedAt)) {
+    // A test that was sent late belongs inside the list, so the list is loaded again.
+    delete state.testsByChildId[child.id];
+  } else {
     child.latestCompletedTest = test;
     child.nextDueDate = test.nextDueDate ?? child.nextDueDate;
   }

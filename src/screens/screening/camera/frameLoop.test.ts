@@ -66,9 +66,9 @@ test('crops to a found face, and returns to the whole frame when it is lost', as
   await jest.advanceTimersByTimeAsync(4100);
 
   expect(frame.encodeJpeg.mock.calls).toEqual([
-    [undefined],
-    [{ x: 410, y: 720, width: 240, height: 240 }],
-    [undefined],
+    [40, undefined],
+    [90, { x: 410, y: 720, width: 240, height: 240 }],
+    [40, undefined],
   ]);
 });
 

@@ -1,8 +1,10 @@
 import {
   convertToFrameBox,
+  CROP_JPEG_QUALITY,
   type FaceTrack,
   getUploadRegion,
   updateFaceTrack,
+  WHOLE_FRAME_JPEG_QUALITY,
 } from '../../../domain/faceTracking';
 import type { Rectangle } from '../../../domain/geometry';
 import { ANALYSIS_INTERVAL_MS } from '../../../domain/screening/positionCheck';
@@ -111,7 +113,8 @@ export class FrameLoop {
     capturedAt: number,
   ): Promise<AnalyzedFrame | null> {
     const region = getUploadRegion(this.track, frame);
-    const jpeg = await frame.encodeJpeg(region);
+    const quality = region ? CROP_JPEG_QUALITY : WHOLE_FRAME_JPEG_QUALITY;
+    const jpeg = await frame.encodeJpeg(quality, region);
     if (this.isStopped) {
       return null;
     }

@@ -1,10 +1,12 @@
 import { v4 as createUuid } from 'uuid';
 
-import type { Eye, Trial } from '../../../domain/screening/procedure';
+import type { Eye } from '../../../domain/screening/procedure';
 import { getErrorCode } from '../../../services/api/apiError';
 import {
   type FrameAnalysis,
   screeningApi,
+  type TrialInput,
+  UNTRACKED,
 } from '../../../services/api/screeningApi';
 import type { UploadPart } from '../../../services/device/camera';
 import type { AppDispatch } from '../../../shared/redux/store';
@@ -12,8 +14,10 @@ import type { AppDispatch } from '../../../shared/redux/store';
 const MAX_PHOTO_ATTEMPT_COUNT = 3;
 const PHOTO_RETRY_DELAY_MS = 1000;
 
-/** No component reads these results from the store. */
-const UNTRACKED = { track: false };
+export interface TestIdentity {
+  testId: string;
+  childId: string;
+}
 
 interface FrameUpload {
   frame: UploadPart;
@@ -31,8 +35,7 @@ export interface TestClient {
    * Sends the part of `finalTrials` that the server has not acknowledged.
    * Never rejects: the next call sends what this one could not.
    */
-  saveTrials(finalTrials: readonly Trial[]): Promise<void>;
-  completeTest(trials: readonly Trial[]): Promise<void>;
+  saveTrials(finalTrials: readonly TrialInput[]): Promise<void>;
 }
 
 export function isTestClosedError(error: unknown): boolean {
@@ -44,30 +47,19 @@ export function createTestClient(
   dispatch: AppDispatch,
   testId: string,
 ): TestClient {
-  const { analyzeTestFrame, storeFrame, recordTrials, completeTest } =
-    screeningApi.endpoints;
+  const { analyzeTestFrame, storeFrame, recordTrials } = screeningApi.endpoints;
   let acknowledgedCount = 0;
-  let lastUpload: Promise<unknown> = Promise.resolve();
+  let lastUpload: Promise<void> = Promise.resolve();
 
-  /** Resolves with the request's error, if any. Uploads run in turn, so levels arrive in order. */
-  function uploadTrials(trials: readonly Trial[]): Promise<unknown> {
-    lastUpload = lastUpload.then(async () => {
-      if (trials.length <= acknowledgedCount) {
-        return undefined;
-      }
-      const request = {
-        testId,
-        trials: trials.slice(acknowledgedCount).map(toTrialInput),
-      };
-      const { error } = await dispatch(
-        recordTrials.initiate(request, UNTRACKED),
-      );
-      if (error === undefined) {
-        acknowledgedCount = trials.length;
-      }
-      return error;
-    });
-    return lastUpload;
+  async function uploadTrials(trials: readonly TrialInput[]): Promise<void> {
+    if (trials.length <= acknowledgedCount) {
+      return;
+    }
+    const request = { testId, trials: trials.slice(acknowledgedCount) };
+    const { error } = await dispatch(recordTrials.initiate(request, UNTRACKED));
+    if (error === undefined) {
+      acknowledgedCount = trials.length;
+    }
   }
 
   return {
@@ -91,20 +83,10 @@ export function createTestClient(
       }
     },
 
-    async saveTrials(finalTrials) {
-      await uploadTrials(finalTrials);
-    },
-
-    async completeTest(trials) {
-      const error = await uploadTrials(trials);
-      if (error !== undefined) {
-        throw error;
-      }
-      await dispatch(completeTest.initiate(testId, UNTRACKED)).unwrap();
+    saveTrials(finalTrials) {
+      // Uploads run in turn, so that levels arrive in order.
+      lastUpload = lastUpload.then(() => uploadTrials(finalTrials));
+      return lastUpload;
     },
   };
-}
-
-function toTrialInput({ id, eye, level, direction, answer, distanceM }: Trial) {
-  return { id, eye, level, direction, answer, distanceM };
 }

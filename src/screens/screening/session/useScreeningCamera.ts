@@ -5,7 +5,7 @@ import {
   type DistanceModel,
   getFocalLengthPx,
 } from '../../../domain/distance';
-import { getFaceCrop } from '../../../domain/faceTracking';
+import { CROP_JPEG_QUALITY, getFaceCrop } from '../../../domain/faceTracking';
 import {
   isAnalysisActive,
   isStageRunning,
@@ -51,7 +51,10 @@ export function useScreeningCamera(
       eye: state.eye,
       capturedAt: new Date(capturedAt).toISOString(),
       focalLengthPx: getFocalLengthPx(frame, distanceModel) ?? undefined,
-      frame: await frame.encodeJpeg(getFaceCrop(faceBox, frame)),
+      frame: await frame.encodeJpeg(
+        CROP_JPEG_QUALITY,
+        getFaceCrop(faceBox, frame),
+      ),
     });
   }
 

@@ -2,22 +2,23 @@ import { useCallback, useEffect, useMemo } from 'react';
 
 import type { DistanceModel } from '../../../domain/distance';
 import type { Answer } from '../../../domain/screening/procedure';
-import { isStageRunning } from '../../../domain/screening/state';
+import { hasEnded, isStageRunning } from '../../../domain/screening/state';
 import { useIsForeground } from '../../../hooks/useIsForeground';
 import { useAbandonTestMutation } from '../../../services/api/screeningApi';
 import { useDevice } from '../../../services/device/DeviceContext';
 import { useAppDispatch, useIsOnline } from '../../../shared/redux/hooks';
 import { useKeepAwake } from '../useKeepAwake';
-import { createTestClient } from './testClient';
-import { useResultSaving } from './useResultSaving';
+import { createTestClient, type TestIdentity } from './testClient';
 import { useScreeningCamera } from './useScreeningCamera';
 import { useInterruption, useScreeningMachine } from './useScreeningMachine';
+import { useTrialSaving } from './useTrialSaving';
 
 /** Connects the screening state machine to the device and the server. */
 export function useScreeningSession(
-  testId: string,
+  test: TestIdentity,
   distanceModel: DistanceModel,
 ) {
+  const { testId } = test;
   const dispatch = useAppDispatch();
   const { display, feedback } = useDevice();
   const isOnline = useIsOnline();
@@ -29,14 +30,14 @@ export function useScreeningSession(
   );
   const [state, machine] = useScreeningMachine();
   const camera = useScreeningCamera(state, machine, client, distanceModel);
-  const saving = useResultSaving(state, machine, client);
   const isAbandoned = state.phase === 'abandoned';
   const isBright =
     isForeground && (state.phase === 'positioning' || isStageRunning(state));
 
   useInterruption(machine, 'background', !isForeground);
   useInterruption(machine, 'offline', !isOnline);
-  useKeepAwake(!isAbandoned);
+  useKeepAwake(!hasEnded(state));
+  useTrialSaving(test, state, machine, client);
 
   // A call that took the camera has usually ended when the app returns.
   useEffect(() => {
@@ -81,7 +82,6 @@ export function useScreeningSession(
   return {
     state,
     camera,
-    saving,
     sendEvent: machine.sendEvent,
     submitAnswer,
     undoAnswer,

@@ -38,11 +38,18 @@ export function useTestStart({
   const permission = useCameraPermission();
   const [startTest, { error, isLoading, reset }] = useStartTestMutation();
   const [cameraStatus, setCameraStatus] = useState<CameraStatus>('idle');
-  const idsByRequest = useRef<Record<string, string>>({});
+  const lastRequest = useRef<{ json: string; id: string }>(null);
 
-  /** A retry with the same answers repeats its id, so it cannot create a second test. */
+  /**
+   * A retry with the same answers repeats its id, so it cannot create a second test.
+   * An earlier request's id is never reused, since a later one abandons its test.
+   */
   function getRequestId(request: StartTestRequest): string {
-    return (idsByRequest.current[JSON.stringify(request)] ??= createUuid());
+    const json = JSON.stringify(request);
+    if (lastRequest.current?.json !== json) {
+      lastRequest.current = { json, id: createUuid() };
+    }
+    return lastRequest.current.id;
   }
 
   function handleCameraError(cameraError: unknown): void {
@@ -72,7 +79,11 @@ export function useTestStart({
       screenMethod: density.isCalibrated ? 'calibrated' : 'device',
     };
     const { data } = await startTest({ ...request, id: getRequestId(request) });
-    if (data && navigation.isFocused()) {
+    if (data === undefined) {
+      return;
+    }
+    lastRequest.current = null;
+    if (navigation.isFocused()) {
       const params: RouteParams['Screening'] = {
         childId: data.childId,
         testId: data.id,

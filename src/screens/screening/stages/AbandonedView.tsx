@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +9,7 @@ import { ScrollContent } from '../../../components/common/ScrollContent';
 import type { AbandonReason } from '../../../domain/screening/state';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { CannotFinishCard } from '../components/CannotFinishCard';
+import { HomeButton } from '../components/HomeButton';
 
 interface AbandonedViewProps {
   childId: string;
@@ -23,7 +23,6 @@ export function AbandonedView({
   onRestart,
 }: AbandonedViewProps): ReactElement {
   const { t } = useTranslation('screening');
-  const navigation = useNavigation();
   const message = t(`abandoned.${reason}`);
   useAnnouncement(message);
   return (
@@ -32,13 +31,7 @@ export function AbandonedView({
       footer={
         <>
           <Button label={t('abandoned.restart')} onPress={onRestart} />
-          <Button
-            label={t('backToHome')}
-            variant="text"
-            onPress={() =>
-              navigation.navigate('Home', undefined, { pop: true })
-            }
-          />
+          <HomeButton />
         </>
       }
     >

@@ -1,32 +1,45 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
-import { ErrorNotice } from '../../../components/common/ErrorNotice';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { ScrollContent } from '../../../components/common/ScrollContent';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useIsOnline,
+} from '../../../shared/redux/hooks';
+import {
+  selectSubmissionStatus,
+  submitUnsentTests,
+} from '../../../shared/redux/unsentTestsSlice';
+import { HomeButton } from '../components/HomeButton';
 import { MuteButton } from '../components/MuteButton';
 import { OwlMessage } from '../components/OwlMessage';
-import type { ResultSaving } from '../session/useResultSaving';
+import { UnsentTestNotice } from '../components/UnsentTestNotice';
 
 const CELEBRATION_DURATION_MS = 3500;
 
 interface FinishViewProps {
-  saving: ResultSaving;
+  testId: string;
   /** Called once the test is saved and the celebration is over. */
   onFinish(): void;
 }
 
 /** The celebration is the same for every score. */
 export function FinishView({
-  saving: { isSaved, error, retrySaving },
+  testId,
   onFinish,
 }: FinishViewProps): ReactElement {
   const { t } = useTranslation(['screening', 'common']);
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const status = useAppSelector(state => selectSubmissionStatus(state, testId));
   const [isCelebrationOver, setIsCelebrationOver] = useState(false);
-  const hasFailed = error !== undefined && !isSaved;
+  const isSaved = status === 'saved';
+  const isUnsent =
+    status === 'failed' || status === 'refused' || (!isOnline && !isSaved);
 
   useEffect(() => {
     const timer = setTimeout(
@@ -47,22 +60,22 @@ export function FinishView({
       header={
         <ScreenHeader
           title={t('finish.header')}
-          exit={hasFailed ? 'close' : 'none'}
+          exit="none"
           action={<MuteButton />}
         />
       }
       footer={
-        hasFailed ? (
+        isUnsent ? (
           <>
-            <ErrorNotice error={error} />
-            <AppText variant="caption" isSecondary align="center">
-              {t('finish.saveFailed')}
-            </AppText>
-            <Button
-              label={t('common:tryAgain')}
-              icon="refresh"
-              onPress={retrySaving}
-            />
+            <UnsentTestNotice isAlert isRefused={status === 'refused'} />
+            {status === 'failed' && isOnline && (
+              <Button
+                label={t('common:tryAgain')}
+                icon="refresh"
+                onPress={() => dispatch(submitUnsentTests())}
+              />
+            )}
+            <HomeButton />
           </>
         ) : (
           <Button

@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { ConfirmationSheet } from '../../../components/common/ConfirmationSheet';
 import type { User } from '../../../services/api/types';
+import { useAppSelector } from '../../../shared/redux/hooks';
+import { selectHasUnsentTests } from '../../../shared/redux/unsentTestsSlice';
 import { useSignOut } from '../useSignOut';
 
 export function SignOutButton({ user }: { user: User }): ReactElement {
-  const { t } = useTranslation(['settings', 'auth']);
+  const { t } = useTranslation(['settings', 'auth', 'screening']);
   const [isConfirming, setIsConfirming] = useState(false);
   const { isSigningOut, startSignOut } = useSignOut();
+  const hasUnsentTests = useAppSelector(selectHasUnsentTests);
   return (
     <>
       <Button
@@ -23,7 +26,11 @@ export function SignOutButton({ user }: { user: User }): ReactElement {
         isVisible={isConfirming}
         isLoading={isSigningOut}
         title={t('signOut.title')}
-        message={t(`signOut.${user.role}`)}
+        message={t(
+          hasUnsentTests
+            ? 'screening:unsent.signOutWarning'
+            : `signOut.${user.role}`,
+        )}
         confirmLabel={t('auth:signOut')}
         onConfirm={startSignOut}
         onDismiss={() => setIsConfirming(false)}

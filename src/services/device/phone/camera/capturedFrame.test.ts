@@ -30,7 +30,7 @@ beforeEach(() => jest.clearAllMocks());
 test('encodes the whole frame as an upload part', async () => {
   const { frame, image } = buildFrame();
 
-  const part = await frame.encodeJpeg();
+  const part = await frame.encodeJpeg(90);
 
   const [path] = image.saveToFileAsync.mock.lastCall;
   expect(part).toEqual({
@@ -43,7 +43,7 @@ test('encodes the whole frame as an upload part', async () => {
 test('crops by start and end coordinates', async () => {
   const { frame, image, crop } = buildFrame();
 
-  await frame.encodeJpeg(region);
+  await frame.encodeJpeg(90, region);
 
   expect(image.cropAsync).toHaveBeenCalledWith(100, 200, 400, 600);
   expect(crop.saveToFileAsync).toHaveBeenCalled();
@@ -52,14 +52,17 @@ test('crops by start and end coordinates', async () => {
 test('rejects a region outside the frame', async () => {
   const { frame } = buildFrame();
 
-  await expect(frame.encodeJpeg({ ...region, x: 900 })).rejects.toThrow(
+  await expect(frame.encodeJpeg(90, { ...region, x: 900 })).rejects.toThrow(
     'exceeds the 1080x1920 frame',
   );
 });
 
 test('release deletes every file', async () => {
   const { frame } = buildFrame();
-  const parts = [await frame.encodeJpeg(), await frame.encodeJpeg(region)];
+  const parts = [
+    await frame.encodeJpeg(90),
+    await frame.encodeJpeg(90, region),
+  ];
 
   await frame.release();
 
@@ -69,14 +72,17 @@ test('release deletes every file', async () => {
 test('release waits for an encoding in progress', async () => {
   const { frame } = buildFrame();
 
-  const [part] = await Promise.all([frame.encodeJpeg(region), frame.release()]);
+  const [part] = await Promise.all([
+    frame.encodeJpeg(90, region),
+    frame.release(),
+  ]);
 
   expect(getDeletedUris()).toEqual([part.uri]);
 });
 
 test('releasing twice disposes of each image once', async () => {
   const { frame, image, crop } = buildFrame();
-  await frame.encodeJpeg(region);
+  await frame.encodeJpeg(90, region);
 
   await frame.release();
   await frame.release();

@@ -6,9 +6,6 @@ import type { Rectangle } from '../../../../domain/geometry';
 import type { CapturedFrame } from '../../camera';
 import { TEMPORARY_DIRECTORY } from '../temporaryFiles';
 
-/** At 3 m the pupils are about 24 px apart, so compression must keep fine detail. */
-const JPEG_QUALITY = 90;
-
 /** iOS would clip such a region silently, which would offset every coordinate in it. */
 function assertRegionInside(region: Rectangle, image: Image): void {
   const { x, y, width, height } = region;
@@ -36,10 +33,13 @@ export function createCapturedFrame(
     return crop;
   }
 
-  async function saveJpeg(region: Rectangle | undefined): Promise<string> {
+  async function saveJpeg(
+    quality: number,
+    region: Rectangle | undefined,
+  ): Promise<string> {
     const source = region ? await cropImage(region) : image;
     const path = `${TEMPORARY_DIRECTORY}/${createUuid()}.jpg`;
-    await source.saveToFileAsync(path, 'jpg', JPEG_QUALITY);
+    await source.saveToFileAsync(path, 'jpg', quality);
     return path;
   }
 
@@ -48,8 +48,8 @@ export function createCapturedFrame(
     height: image.height,
     focalLengthPx,
 
-    async encodeJpeg(region) {
-      const path = saveJpeg(region);
+    async encodeJpeg(quality, region) {
+      const path = saveJpeg(quality, region);
       savedPaths.push(path);
       return {
         uri: `file://${await path}`,
