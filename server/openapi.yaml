@@ -533,8 +533,10 @@ paths:
           $ref: '#/components/responses/Error'
     patch:
       operationId: updateChild
-      description: Change a child. A new `cycleMonths` moves the due date and re-creates
-        its reminders.
+      description: |-
+        Change a child. A new `cycleMonths` moves the due date and re-creates its reminders.
+
+        A new `birthDate` scores the child's tests again, with the corrected age.
       parameters:
       - in: path
         name: id
@@ -1792,7 +1794,12 @@ components:
           type: boolean
           readOnly: true
           description: Listed first to families whose result is Refer.
+        active:
+          type: boolean
+          readOnly: true
+          description: An inactive clinic is not listed and takes no new bookings.
       required:
+      - active
       - address
       - district
       - id
@@ -2291,6 +2298,10 @@ components:
           type: boolean
           readOnly: true
           description: Listed first to families whose result is Refer.
+        active:
+          type: boolean
+          readOnly: true
+          description: An inactive clinic is not listed and takes no new bookings.
         distanceKm:
           type: number
           format: double
@@ -2302,6 +2313,7 @@ components:
             $ref: '#/components/schemas/Slot'
           readOnly: true
       required:
+      - active
       - address
       - distanceKm
       - district
@@ -2729,6 +2741,7 @@ components:
           type: string
           format: email
           minLength: 1
+          pattern: ^[A-Za-z0-9._+'-]+@[A-Za-z0-9.-]+$
           maxLength: 254
         language:
           $ref: '#/components/schemas/Language'
@@ -3033,6 +3046,7 @@ components:
           type: string
           format: email
           minLength: 1
+          pattern: ^[A-Za-z0-9._+'-]+@[A-Za-z0-9.-]+$
           maxLength: 254
         code:
           type: string

@@ -34,6 +34,7 @@ export function buildClinic(
     lng: 126.9,
     specialties: ['general', 'amblyopia'],
     pediatric: true,
+    active: true,
     distanceKm: 0.8,
     nextSlots: [buildSlot('10:00'), buildSlot('14:00')],
     ...overrides,

@@ -4,6 +4,7 @@ from zoneinfo import ZoneInfo
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.auth.models import PermissionsMixin
+from django.core.validators import RegexValidator
 from django.db import models
 from django.db.models import Q
 from django.db.models.functions import Lower
@@ -20,6 +21,14 @@ class Region(models.TextChoices):
 class Language(models.TextChoices):
     ENGLISH = "en"
     KOREAN = "ko"
+
+
+# Django's EmailValidator also accepts addresses that SMTP cannot encode, and many Unicode or
+# quoted spellings of one mailbox, each of which would get a rate limit of its own.
+validate_plain_email = RegexValidator(
+    r"^[A-Za-z0-9._+'-]+@[A-Za-z0-9.-]+\Z",
+    "Must be an unquoted ASCII address. Write an internationalized domain in Punycode.",
+)
 
 
 def normalize_email(email: str) -> str:

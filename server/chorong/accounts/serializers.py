@@ -4,13 +4,17 @@ from zoneinfo import available_timezones
 
 from rest_framework import serializers
 
-from chorong.accounts.models import Language, Region, normalize_email
+from chorong.accounts.models import Language, Region, normalize_email, validate_plain_email
 from chorong.accounts.sessions import SessionTokens
 from chorong.accounts.sign_in import SignUp
 from chorong.common.errors import FieldErrorCode
 from chorong.common.roles import APP_ROLES
 
-get_time_zone_names = cache(available_timezones)
+
+@cache
+def get_time_zone_names() -> set[str]:
+    # These two are files of the time zone database, and name no place.
+    return available_timezones() - {"localtime", "Factory"}
 
 
 def validate_time_zone(name: str) -> None:
@@ -24,7 +28,7 @@ def validate_consent(is_granted: bool) -> None:
 
 
 class EmailSerializer(serializers.Serializer[Any]):
-    email = serializers.EmailField(max_length=254)
+    email = serializers.EmailField(max_length=254, validators=[validate_plain_email])
 
     def validate_email(self, email: str) -> str:
         return normalize_email(email)

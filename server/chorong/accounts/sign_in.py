@@ -15,7 +15,7 @@ from rest_framework.exceptions import Throttled
 
 from chorong.accounts.models import Consent, ConsentKind, SignInCode, User
 from chorong.accounts.sessions import SessionTokens, create_session
-from chorong.common.errors import ApiError, ErrorCode
+from chorong.common.errors import ApiError, ErrorCode, UnavailableError
 from chorong.common.mail import send_templated_mail
 from chorong.common.roles import APP_ROLES
 
@@ -64,10 +64,8 @@ def send_sign_in_code(*, email: str, language: str) -> None:
         )
     except OSError as error:
         logger.exception("The sign-in code could not be sent.")
-        raise ApiError(
-            ErrorCode.MAIL_UNAVAILABLE,
-            "The mail server did not accept the message.",
-            status_code=status.HTTP_503_SERVICE_UNAVAILABLE,
+        raise UnavailableError(
+            ErrorCode.MAIL_UNAVAILABLE, "The mail server did not accept the message."
         ) from error
 
 

@@ -1,0 +1,1 @@
+"""Clinic search, slot management and appointments."""

@@ -18,9 +18,9 @@ from rest_framework import status
 
 from chorong.accounts.models import Region, User
 from chorong.clinics.models import Clinic, District, Slot
-from chorong.common.errors import ApiError, ErrorCode
+from chorong.common.errors import ApiError, ConflictError, ErrorCode
 from chorong.screenings.choices import Outcome
-from chorong.screenings.models import VisionTest
+from chorong.screenings.services import get_guardian_tests
 
 EARTH_RADIUS_KM = 6371.0
 NEXT_SLOT_COUNT = 6
@@ -51,13 +51,11 @@ def search_clinics(
     """
     clinics = get_visible_clinics(guardian).defer("imported_values")
     if guardian.district is None:
-        raise ApiError(
-            ErrorCode.DISTRICT_REQUIRED,
-            "Set district on /me before listing clinics.",
-            status_code=status.HTTP_409_CONFLICT,
+        raise ConflictError(
+            ErrorCode.DISTRICT_REQUIRED, "Set district on /me before listing clinics."
         )
     if test_id:
-        test = get_object_or_404(VisionTest, id=test_id, child__guardian=guardian)
+        test = get_object_or_404(get_guardian_tests(guardian), id=test_id)
         if pediatric is None and test.outcome == Outcome.REFER:
             pediatric = True
 

@@ -1,0 +1,1 @@
+"""Districts, clinics and slots, and the import of Korea's public hospital files."""

@@ -40,6 +40,7 @@ class ClinicSerializer(serializers.ModelSerializer[Clinic]):
             "lng",
             "specialties",
             "pediatric",
+            "active",
         )
         read_only_fields = fields
         extra_kwargs = {"phone": {"help_text": "Empty when the clinic publishes no number."}}

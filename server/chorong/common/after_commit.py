@@ -6,7 +6,6 @@ from collections.abc import Callable
 from typing import Any
 
 from asgiref.sync import async_to_sync
-from celery import Task
 from channels.layers import get_channel_layer
 from django.db import transaction
 
@@ -15,7 +14,7 @@ logger = logging.getLogger(__name__)
 PUBLISH_TIMEOUT_SECONDS = 1.0
 
 
-def _run_after_commit(callback: Callable[[], object]) -> None:
+def run_after_commit(callback: Callable[[], object]) -> None:
     def run_callback() -> None:
         try:
             callback()
@@ -25,12 +24,8 @@ def _run_after_commit(callback: Callable[[], object]) -> None:
     transaction.on_commit(run_callback)
 
 
-def enqueue_after_commit(task: "Task[Any, Any]", *args: object) -> None:
-    _run_after_commit(lambda: task.delay(*args))
-
-
 def publish_after_commit(group: str, message: dict[str, Any]) -> None:
-    _run_after_commit(lambda: async_to_sync(_publish_message)(group, message))
+    run_after_commit(lambda: async_to_sync(_publish_message)(group, message))
 
 
 async def _publish_message(group: str, message: dict[str, Any]) -> None:

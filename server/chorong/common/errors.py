@@ -70,27 +70,37 @@ class FieldErrorCode(models.TextChoices):
 class ApiError(APIException):
     """A refusal with its own code. `field` names the request field that caused it."""
 
+    status_code: int = status.HTTP_400_BAD_REQUEST
+
     def __init__(
         self,
         code: ErrorCode,
         detail: str,
         *,
-        status_code: int = status.HTTP_400_BAD_REQUEST,
+        status_code: int | None = None,
         field: str | None = None,
     ) -> None:
         super().__init__(detail, code.value)
         self.code = code
-        self.status_code = status_code
+        self.status_code = status_code or self.status_code
         self.field = field
 
 
-class IdConflictError(ApiError):
+class ConflictError(ApiError):
+    """The request is valid, but the stored state does not allow it."""
+
+    status_code = status.HTTP_409_CONFLICT
+
+
+class UnavailableError(ApiError):
+    """A dependency has failed, so the same request can succeed later."""
+
+    status_code = status.HTTP_503_SERVICE_UNAVAILABLE
+
+
+class IdConflictError(ConflictError):
     """A client-generated id already identifies a different object."""
 
     def __init__(self, field: str = "id") -> None:
-        super().__init__(
-            ErrorCode.ID_CONFLICT,
-            f"{field} already identifies a different object.",
-            status_code=status.HTTP_409_CONFLICT,
-            field=field,
-        )
+        detail = f"{field} already identifies a different object."
+        super().__init__(ErrorCode.ID_CONFLICT, detail, field=field)

@@ -12,7 +12,7 @@ from rest_framework.response import Response
 from rest_framework.settings import api_settings
 from rest_framework.views import exception_handler
 
-from chorong.common.errors import ApiError, ErrorCode, FieldErrorCode
+from chorong.common.errors import ApiError, ErrorCode, FieldErrorCode, UnavailableError
 
 logger = logging.getLogger(__name__)
 
@@ -27,10 +27,8 @@ ERROR_CODE_BY_STATUS = {
 def handle_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
     if isinstance(exception, OperationalError | RedisError):
         logger.error("PostgreSQL or Redis is unavailable.", exc_info=exception)
-        exception = ApiError(
-            ErrorCode.SERVICE_UNAVAILABLE,
-            "The service is temporarily unavailable.",
-            status_code=status.HTTP_503_SERVICE_UNAVAILABLE,
+        exception = UnavailableError(
+            ErrorCode.SERVICE_UNAVAILABLE, "The service is temporarily unavailable."
         )
 
     response = exception_handler(exception, context)

@@ -14,3 +14,13 @@ def disable_response_caching(get_response: GetResponse) -> GetResponse:
         return response
 
     return add_no_store_header
+
+
+def ignore_request_charset(get_response: GetResponse) -> GetResponse:
+    """Decode every request as UTF-8. Django takes any codec from Content-Type, even `hex`."""
+
+    def set_encoding(request: HttpRequest) -> HttpResponseBase:
+        request.encoding = "utf-8"
+        return get_response(request)
+
+    return set_encoding

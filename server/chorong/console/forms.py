@@ -4,7 +4,7 @@ from allauth.account.adapter import get_adapter
 from django import forms
 from django.contrib.admin.forms import AdminAuthenticationForm
 
-from chorong.accounts.models import User, normalize_email
+from chorong.accounts.models import User, normalize_email, validate_plain_email
 from chorong.clinics.models import Specialty
 from chorong.common.roles import Role
 
@@ -42,6 +42,7 @@ class CoordinatorForm(forms.ModelForm):  # type: ignore[type-arg]
             self.fields["clinic"].required = True
 
     def clean_email(self) -> str:
+        validate_plain_email(self.cleaned_data["email"])
         email = normalize_email(self.cleaned_data["email"])
         if User.objects.filter(email=email).exists():
             raise forms.ValidationError(

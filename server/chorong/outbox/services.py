@@ -1,5 +1,5 @@
 from chorong.accounts.models import User
-from chorong.common.after_commit import enqueue_after_commit
+from chorong.common.after_commit import run_after_commit
 from chorong.outbox.models import QueuedMail
 from chorong.outbox.tasks import send_queued_mail
 
@@ -19,4 +19,4 @@ def queue_mail(
         template_prefix=template_prefix,
         context=context or {},
     )
-    enqueue_after_commit(send_queued_mail)
+    run_after_commit(send_queued_mail.delay)

@@ -16,7 +16,7 @@ from chorong.accounts.authentication import get_request_user
 from chorong.accounts.models import User
 from chorong.accounts.views import GuardianView
 from chorong.children.models import Child, Reminder
-from chorong.children.services import create_child, update_child
+from chorong.children.services import create_child
 from chorong.common.permissions import IsActiveAccount
 from chorong.common.serializers import validate_input
 from chorong.privacy.deletion import delete_child
@@ -29,7 +29,11 @@ from chorong.profiles.serializers import (
     UserSerializer,
     UserUpdateSerializer,
 )
-from chorong.profiles.services import get_children_with_latest_test, update_user
+from chorong.profiles.services import (
+    get_children_with_latest_test,
+    update_child_and_results,
+    update_user,
+)
 
 
 class UserView(APIView):
@@ -93,10 +97,13 @@ class ChildView(GuardianView):
         operation_id="update_child", request=ChildUpdateSerializer, responses=ChildSerializer
     )
     def patch(self, request: Request, pk: UUID) -> Response:
-        """Change a child. A new `cycleMonths` moves the due date and re-creates its reminders."""
+        """Change a child. A new `cycleMonths` moves the due date and re-creates its reminders.
+
+        A new `birthDate` scores the child's tests again, with the corrected age.
+        """
         context = {"guardian": self.guardian}
         values = validate_input(ChildUpdateSerializer, request.data, context=context, partial=True)
-        update_child(guardian=self.guardian, child_id=pk, fields=values)
+        update_child_and_results(guardian=self.guardian, child_id=pk, fields=values)
         return build_child_response(self.guardian, pk)
 
     @extend_schema(operation_id="delete_child", responses={204: None})

@@ -9,9 +9,8 @@ from typing import TypeVar
 
 from django.conf import settings
 from django.utils.module_loading import import_string
-from rest_framework import status
 
-from chorong.common.errors import ApiError, ErrorCode
+from chorong.common.errors import ApiError, ErrorCode, UnavailableError
 from chorong.frame_analysis.decoding import InvalidFrameError, decode_frame
 from chorong.frame_analysis.results import FrameAnalysis, FrameAnalyzer
 
@@ -34,21 +33,15 @@ class AnalyzerPool:
     def run_job(self, job: Callable[[FrameAnalyzer], Result]) -> Result:
         """Return job(analyzer). When the queue is full, refuse at once."""
         if not self._capacity.acquire(blocking=False):
-            raise ApiError(
-                ErrorCode.ANALYZER_OVERLOADED,
-                "The analyzer's queue is full.",
-                status_code=status.HTTP_503_SERVICE_UNAVAILABLE,
-            )
+            raise UnavailableError(ErrorCode.ANALYZER_OVERLOADED, "The analyzer's queue is full.")
         try:
             return self._executor.submit(lambda: job(self._get_thread_analyzer())).result()
         except InvalidFrameError as error:
             raise ApiError(ErrorCode(error.code), str(error), field="frame") from error
         except Exception as error:
             logger.exception("Frame analysis failed.")
-            raise ApiError(
-                ErrorCode.ANALYZER_FAILED,
-                "The analyzer failed on this frame.",
-                status_code=status.HTTP_503_SERVICE_UNAVAILABLE,
+            raise UnavailableError(
+                ErrorCode.ANALYZER_FAILED, "The analyzer failed on this frame."
             ) from error
         finally:
             self._capacity.release()

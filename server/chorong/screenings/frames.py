@@ -16,10 +16,14 @@ from django.http import Http404, HttpResponse
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 from PIL import Image
-from rest_framework import status
 
 from chorong.accounts.models import User
-from chorong.common.errors import ApiError, ErrorCode, IdConflictError
+from chorong.common.errors import (
+    ConflictError,
+    ErrorCode,
+    IdConflictError,
+    UnavailableError,
+)
 from chorong.frame_analysis.decoding import decode_frame
 from chorong.frame_analysis.results import BoundingBox, FrameAnalysis, FrameAnalyzer
 from chorong.screenings.analyzer_pool import get_analyzer_pool
@@ -53,10 +57,9 @@ def store_frame(
     with transaction.atomic():
         test = lock_test(guardian=guardian, test_id=test_id)
         if test.frames.exclude(id=frame_id).count() >= MAX_FRAMES_PER_TEST:
-            raise ApiError(
+            raise ConflictError(
                 ErrorCode.FRAME_LIMIT_REACHED,
                 f"A test stores at most {MAX_FRAMES_PER_TEST} frames.",
-                status_code=status.HTTP_409_CONFLICT,
             )
         frame, _ = EyeCheckFrame.objects.get_or_create(
             id=frame_id,
@@ -149,8 +152,6 @@ def _translate_storage_errors() -> Iterator[None]:
         yield
     except (OSError, BotoCoreError, ClientError) as error:
         logger.exception("The frame storage is unavailable.")
-        raise ApiError(
-            ErrorCode.STORAGE_UNAVAILABLE,
-            "The frame storage is temporarily unavailable.",
-            status_code=status.HTTP_503_SERVICE_UNAVAILABLE,
+        raise UnavailableError(
+            ErrorCode.STORAGE_UNAVAILABLE, "The frame storage is temporarily unavailable."
         ) from error

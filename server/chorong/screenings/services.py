@@ -8,7 +8,6 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
-from rest_framework import status
 
 from chorong.accounts.models import User
 from chorong.children.dates import (
@@ -18,7 +17,7 @@ from chorong.children.dates import (
     is_eligible_age,
 )
 from chorong.children.services import lock_child
-from chorong.common.errors import ApiError, ErrorCode, IdConflictError
+from chorong.common.errors import ConflictError, ErrorCode, IdConflictError
 from chorong.screenings.choices import VisionTestStatus
 from chorong.screenings.models import VisionTest
 
@@ -37,11 +36,7 @@ def lock_test(*, guardian: User, test_id: UUID) -> VisionTest:
 
 def check_in_progress(test: VisionTest) -> None:
     if test.status != VisionTestStatus.IN_PROGRESS:
-        raise ApiError(
-            ErrorCode.TEST_NOT_IN_PROGRESS,
-            f"The test's status is {test.status}.",
-            status_code=status.HTTP_409_CONFLICT,
-        )
+        raise ConflictError(ErrorCode.TEST_NOT_IN_PROGRESS, f"The test's status is {test.status}.")
 
 
 def check_accepts_trials(test: VisionTest) -> None:
@@ -70,10 +65,9 @@ def start_test(
     today = guardian.get_local_date(timezone.now())
     age_years = compute_age_years(birth_date=child.birth_date, on_date=today)
     if not is_eligible_age(age_years):
-        raise ApiError(
+        raise ConflictError(
             ErrorCode.AGE_NOT_ELIGIBLE,
             f"The child is {age_years}; a test needs {MIN_AGE_YEARS} to {MAX_AGE_YEARS} years.",
-            status_code=status.HTTP_409_CONFLICT,
         )
 
     child.tests.filter_in_progress().update(status=VisionTestStatus.ABANDONED)

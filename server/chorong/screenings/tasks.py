@@ -1,7 +1,7 @@
 from celery import shared_task
 from django.utils import timezone
 
-from chorong.common.errors import ApiError
+from chorong.common.errors import UnavailableError
 from chorong.screenings.choices import VisionTestStatus
 from chorong.screenings.frames import delete_frames
 from chorong.screenings.models import INACTIVITY_TIMEOUT, EyeCheckFrame, VisionTest
@@ -16,7 +16,7 @@ def abandon_inactive_tests() -> None:
     ).update(status=VisionTestStatus.ABANDONED)
 
 
-@shared_task(autoretry_for=(ApiError,), default_retry_delay=3600)
+@shared_task(autoretry_for=(UnavailableError,), default_retry_delay=3600)
 def delete_expired_frames() -> None:
     expired_frames = EyeCheckFrame.objects.filter(expires_at__lte=timezone.now())
     while expired_frames.exists():

@@ -21,7 +21,8 @@ export const childrenApi = baseApi.injectEndpoints({
         url: `/children/${id}`,
         data,
       }),
-      invalidatesTags: ['Child', 'Reminder', 'Appointment'],
+      // A corrected birth date makes the server score the tests again.
+      invalidatesTags: ['Child', 'VisionTest', 'Reminder', 'Appointment'],
     }),
     deleteChild: build.mutation<void, string>({
       query: id => ({

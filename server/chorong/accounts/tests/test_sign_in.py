@@ -75,8 +75,17 @@ def test_address_is_trimmed_and_case_insensitive(guardian):
     assert verify_code(guardian.email.title(), code).status_code == 200
 
 
-def test_invalid_address_names_the_field():
-    assert get_field_errors(request_code("no-address")) == {"email": "invalid"}
+@pytest.mark.parametrize(
+    "email",
+    ["no-address", "a@\u3002.com", "a@ex\u200dample.com", '"a"@example.com', "a@[192.0.2.1]"],
+)
+def test_invalid_address_names_the_field(email):
+    assert get_field_errors(request_code(email)) == {"email": "invalid"}
+
+
+@pytest.mark.parametrize("email", ["o'neil.kim+eye_1@mail-2.example.com", "a@xn--3e0b707e.test"])
+def test_address_with_punctuation_or_punycode_is_accepted(email):
+    assert request_code(email).status_code == 204
 
 
 def test_code_is_stored_hashed():

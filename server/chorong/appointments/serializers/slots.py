@@ -29,6 +29,19 @@ class SchedulingDateField(serializers.DateField):
         return day
 
 
+class ClinicDateTimeField(serializers.DateTimeField):
+    """Reads a time without an offset in CLINIC_TIME_ZONE."""
+
+    timezone = CLINIC_TIME_ZONE
+
+    def enforce_timezone(self, value: datetime) -> datetime:
+        try:
+            return super().enforce_timezone(value)
+        except OverflowError:
+            # DRF catches this only for a time with an offset.
+            self.fail("overflow")
+
+
 class SlotQuerySerializer(serializers.Serializer[Any]):
     date = SchedulingDateField(
         required=False, help_text="A day in Asia/Seoul. When omitted, every future slot."
@@ -73,7 +86,7 @@ class NewSlotSerializer(serializers.Serializer[Any]):
         default=uuid.uuid4,
         help_text="Chosen by the client; a retry returns the original.",
     )
-    starts_at = serializers.DateTimeField(default_timezone=CLINIC_TIME_ZONE)
+    starts_at = ClinicDateTimeField()
     duration_min = serializers.IntegerField(min_value=MIN_DURATION_MIN, max_value=MAX_DURATION_MIN)
 
     def validate_starts_at(self, starts_at: datetime) -> datetime:

@@ -8,7 +8,6 @@ from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
-from rest_framework import status
 
 from chorong.accounts.models import User
 from chorong.appointments.models import (
@@ -22,7 +21,7 @@ from chorong.appointments.services.slots import take_slot
 from chorong.children.models import Child
 from chorong.children.services import lock_child
 from chorong.clinics.models import Slot
-from chorong.common.errors import ApiError, ErrorCode, IdConflictError
+from chorong.common.errors import ConflictError, ErrorCode, IdConflictError
 from chorong.screenings.models import VisionTest
 
 MAX_OPEN_APPOINTMENTS_PER_CHILD = 5
@@ -75,16 +74,15 @@ def compute_response_deadline(slot: Slot) -> datetime:
 
 
 def _get_attached_test(child: Child, test_id: UUID | None) -> VisionTest:
-    tests = VisionTest.objects.filter_completed().filter(child=child)
+    tests = child.tests.filter_completed()
     if test_id:
         tests = tests.filter(id=test_id)
     test = tests.first()
     if test is None:
-        raise ApiError(
+        raise ConflictError(
             ErrorCode.COMPLETED_TEST_REQUIRED,
             f"Child {child.id} has no completed test"
             + (f" with testId {test_id}." if test_id else "."),
-            status_code=status.HTTP_409_CONFLICT,
         )
     return test
 
@@ -92,8 +90,7 @@ def _get_attached_test(child: Child, test_id: UUID | None) -> VisionTest:
 def _check_open_appointment_limit(child: Child) -> None:
     open_count = Appointment.objects.filter(child=child, status__in=OPEN_STATUSES).count()
     if open_count >= MAX_OPEN_APPOINTMENTS_PER_CHILD:
-        raise ApiError(
+        raise ConflictError(
             ErrorCode.TOO_MANY_OPEN_APPOINTMENTS,
             f"A child can have at most {MAX_OPEN_APPOINTMENTS_PER_CHILD} open appointments.",
-            status_code=status.HTTP_409_CONFLICT,
         )

@@ -5,12 +5,11 @@ from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
-from rest_framework import status
 from rest_framework.exceptions import NotFound
 
 from chorong.appointments.models import Appointment
 from chorong.clinics.models import CLINIC_TIME_ZONE, Clinic, Slot, SlotQuerySet
-from chorong.common.errors import ApiError, ErrorCode
+from chorong.common.errors import ConflictError, ErrorCode
 from chorong.events.publishing import publish_slots_changed
 
 
@@ -27,10 +26,8 @@ def take_slot(candidates: SlotQuerySet, slot_id: UUID) -> Slot:
         .first()
     )
     if slot is None:
-        raise ApiError(
-            ErrorCode.SLOT_TAKEN,
-            f"slotId {slot_id} is taken or no longer offered.",
-            status_code=status.HTTP_409_CONFLICT,
+        raise ConflictError(
+            ErrorCode.SLOT_TAKEN, f"slotId {slot_id} is taken or no longer offered."
         )
     slot.taken = True
     slot.save(update_fields=["taken"])
@@ -53,10 +50,9 @@ def create_slot(*, clinic_id: UUID, slot_id: UUID, starts_at: datetime, duration
     )
     slot = Slot.objects.filter(id=slot_id, clinic_id=clinic_id).first()
     if slot is None:
-        raise ApiError(
+        raise ConflictError(
             ErrorCode.SLOT_OVERLAP,
             f"{starts_at.isoformat()} to {ends_at.isoformat()} overlaps another slot.",
-            status_code=status.HTTP_409_CONFLICT,
         )
     return slot
 
@@ -67,11 +63,7 @@ def delete_slot(*, clinic_id: UUID, slot_id: UUID) -> None:
     if slot is None:
         raise NotFound(f"No slot with id {slot_id}.")
     if slot.taken:
-        raise ApiError(
-            ErrorCode.SLOT_TAKEN,
-            f"Slot {slot_id} is held by an appointment.",
-            status_code=status.HTTP_409_CONFLICT,
-        )
+        raise ConflictError(ErrorCode.SLOT_TAKEN, f"Slot {slot_id} is held by an appointment.")
     slot.delete()
     publish_slots_changed(clinic_id=clinic_id)
 

@@ -9,7 +9,6 @@ from uuid import UUID
 from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
-from rest_framework import status
 from rest_framework.exceptions import NotFound
 
 from chorong.appointments.models import (
@@ -23,7 +22,7 @@ from chorong.appointments.services.booking import compute_response_deadline
 from chorong.appointments.services.slots import release_slot, take_slot
 from chorong.children.reminders import cancel_appointment_reminder, schedule_appointment_reminder
 from chorong.clinics.models import Slot
-from chorong.common.errors import ApiError, ErrorCode
+from chorong.common.errors import ConflictError, ErrorCode
 
 CANCELLATION_REASONS = (
     ClosureReason.GUARDIAN_CANCELLED,
@@ -75,10 +74,9 @@ def reject_proposal(*, appointment_id: UUID) -> None:
 def cancel_appointment(*, appointment_id: UUID) -> None:
     appointment = _lock_in_status(appointment_id, OPEN_STATUSES)
     if timezone.now() > appointment.cancellation_deadline:
-        raise ApiError(
+        raise ConflictError(
             ErrorCode.CANCELLATION_DEADLINE_PASSED,
             f"Cancellation was possible until {appointment.cancellation_deadline.isoformat()}.",
-            status_code=status.HTTP_409_CONFLICT,
         )
     close_appointment(appointment, ClosureReason.GUARDIAN_CANCELLED)
 
@@ -119,17 +117,15 @@ def _lock_in_status(appointment_id: UUID, allowed_statuses: Collection[str]) -> 
     if appointment is None:
         raise NotFound(f"No appointment with id {appointment_id}.")
     if appointment.status not in allowed_statuses:
-        raise ApiError(
+        raise ConflictError(
             ErrorCode.INVALID_TRANSITION,
             f"status is {appointment.status}; expected {' or '.join(allowed_statuses)}.",
-            status_code=status.HTTP_409_CONFLICT,
         )
     # The periodic jobs can be late; what they are about to close cannot change any more.
     deadline = appointment.response_deadline or appointment.ends_at
     if timezone.now() >= deadline:
-        raise ApiError(
+        raise ConflictError(
             ErrorCode.INVALID_TRANSITION,
             f"The appointment could be changed until {deadline.isoformat()}.",
-            status_code=status.HTTP_409_CONFLICT,
         )
     return appointment

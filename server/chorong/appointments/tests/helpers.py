@@ -1,8 +1,6 @@
 from datetime import timedelta
 from uuid import uuid4
 
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
 from chorong.appointments.models import SLOT_HOLDING_STATUSES, Appointment
@@ -22,10 +20,6 @@ def post_transition(client, appointment, action, **body):
     return client.post(f"/appointments/{appointment.id}/{action}", body)
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 def get_result_ids(response):
     assert response.status_code == 200, response.json()
     return [result["id"] for result in response.json()["results"]]
@@ -37,12 +31,6 @@ def get_ids(*rows):
 
 def is_taken(slot):
     return Slot.objects.get(id=slot.id).taken
-
-
-def count_queries(client, path):
-    with CaptureQueriesContext(connection) as queries:
-        assert client.get(path).status_code == 200
-    return len(queries)
 
 
 def assert_slots_match_holders():

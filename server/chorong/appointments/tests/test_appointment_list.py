@@ -2,12 +2,8 @@ import pytest
 
 from chorong.appointments.models import AccessLogEntry, AppointmentStatus
 from chorong.appointments.tests.factories import AppointmentFactory
-from chorong.appointments.tests.helpers import (
-    add_hours_to_now,
-    count_queries,
-    get_ids,
-    get_result_ids,
-)
+from chorong.appointments.tests.helpers import add_hours_to_now, get_ids, get_result_ids
+from chorong.common.tests.helpers import count_queries
 
 pytestmark = pytest.mark.django_db
 

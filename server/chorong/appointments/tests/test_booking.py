@@ -8,9 +8,10 @@ from chorong.accounts.models import Region
 from chorong.appointments.models import Appointment
 from chorong.appointments.services.booking import MAX_OPEN_APPOINTMENTS_PER_CHILD
 from chorong.appointments.tests.factories import AppointmentFactory
-from chorong.appointments.tests.helpers import add_hours_to_now, get_error, is_taken, post_booking
+from chorong.appointments.tests.helpers import add_hours_to_now, is_taken, post_booking
 from chorong.children.tests.factories import ChildFactory
 from chorong.clinics.tests.factories import SlotFactory
+from chorong.common.tests.helpers import get_error
 from chorong.screenings.tests.factories import CompletedTestFactory, VisionTestFactory
 
 pytestmark = pytest.mark.django_db

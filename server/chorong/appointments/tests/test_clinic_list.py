@@ -2,14 +2,9 @@ import pytest
 
 from chorong.accounts.models import Region
 from chorong.accounts.tests.factories import GuardianFactory
-from chorong.appointments.tests.helpers import (
-    add_hours_to_now,
-    count_queries,
-    get_error,
-    get_ids,
-    get_result_ids,
-)
+from chorong.appointments.tests.helpers import add_hours_to_now, get_ids, get_result_ids
 from chorong.clinics.tests.factories import ClinicFactory, SlotFactory
+from chorong.common.tests.helpers import count_queries, get_error
 from chorong.screenings.choices import Outcome
 from chorong.screenings.tests.factories import CompletedTestFactory
 

@@ -1,13 +1,10 @@
 """Races between requests, each on a thread with a database connection of its own."""
 
 from collections import Counter
-from concurrent.futures import ThreadPoolExecutor
 from functools import partial
-from threading import Barrier
 from uuid import uuid4
 
 import pytest
-from django.db import connection, connections
 
 from chorong.appointments.models import Appointment
 from chorong.appointments.tests.factories import AppointmentFactory
@@ -20,28 +17,12 @@ from chorong.appointments.tests.helpers import (
 )
 from chorong.children.models import Reminder
 from chorong.clinics.tests.factories import SlotFactory
+from chorong.common.tests.helpers import run_concurrently
 from chorong.screenings.tests.factories import CompletedTestFactory
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
 ROUND_COUNT = 5
-
-
-def run_concurrently(*requests):
-    """Start all requests at once and return their responses. The pool bounds the connections."""
-    barrier = Barrier(len(requests))
-
-    def send_request(request):
-        barrier.wait()
-        try:
-            return request()
-        finally:
-            connections.close_all()
-
-    # Leave every pooled connection to the threads.
-    connection.close()
-    with ThreadPoolExecutor(len(requests)) as executor:
-        return list(executor.map(send_request, requests))
 
 
 def count_status_codes(responses):
@@ -53,7 +34,7 @@ def test_fifty_bookings_of_one_slot_give_one_success(create_client):
     children = [test.child for test in CompletedTestFactory.create_batch(50)]
 
     responses = run_concurrently(
-        *[partial(post_booking, create_client(child.guardian), child, slot) for child in children]
+        [partial(post_booking, create_client(child.guardian), child, slot) for child in children]
     )
 
     assert count_status_codes(responses) == {201: 1, 409: 49}
@@ -64,7 +45,7 @@ def test_concurrent_retries_create_one_appointment(create_client, guardian, chil
     slot, appointment_id = SlotFactory(), uuid4()
 
     responses = run_concurrently(
-        *[
+        [
             partial(post_booking, create_client(guardian), child, slot, id=appointment_id)
             for _ in range(8)
         ]
@@ -81,8 +62,10 @@ def test_confirm_against_cancel_ends_cancelled(
         appointment = create_appointment()
 
         confirmation, cancellation = run_concurrently(
-            partial(post_transition, coordinator_client, appointment, "confirm"),
-            partial(post_transition, guardian_client, appointment, "cancel"),
+            [
+                partial(post_transition, coordinator_client, appointment, "confirm"),
+                partial(post_transition, guardian_client, appointment, "cancel"),
+            ]
         )
 
         assert confirmation.status_code in (200, 409)
@@ -97,8 +80,12 @@ def test_propose_against_book_has_one_winner(clinic, child, guardian_client, coo
         slot = SlotFactory(clinic=clinic)
 
         proposal, booking = run_concurrently(
-            partial(post_transition, coordinator_client, appointment, "propose", slotId=slot.id),
-            partial(post_booking, guardian_client, child, slot),
+            [
+                partial(
+                    post_transition, coordinator_client, appointment, "propose", slotId=slot.id
+                ),
+                partial(post_booking, guardian_client, child, slot),
+            ]
         )
 
         assert (proposal.status_code, booking.status_code) in [(200, 409), (409, 201)]
@@ -112,8 +99,10 @@ def test_slot_deletion_against_book_has_one_winner(
         slot = SlotFactory(clinic=clinic)
 
         deletion, booking = run_concurrently(
-            partial(coordinator_client.delete, f"/slots/{slot.id}"),
-            partial(post_booking, guardian_client, child, slot),
+            [
+                partial(coordinator_client.delete, f"/slots/{slot.id}"),
+                partial(post_booking, guardian_client, child, slot),
+            ]
         )
 
         assert (deletion.status_code, booking.status_code) in [(204, 409), (409, 201)]
@@ -126,8 +115,10 @@ def test_child_deletion_against_book_leaves_the_slot_free(create_client, guardia
         slot = SlotFactory()
 
         deletion, booking = run_concurrently(
-            partial(create_client(guardian).delete, f"/children/{child.id}"),
-            partial(post_booking, create_client(guardian), child, slot),
+            [
+                partial(create_client(guardian).delete, f"/children/{child.id}"),
+                partial(post_booking, create_client(guardian), child, slot),
+            ]
         )
 
         assert deletion.status_code == 204
@@ -139,7 +130,7 @@ def test_overlapping_slots_added_at_once_give_one_success(create_client, coordin
     body = {"startsAt": add_hours_to_now(30), "durationMin": 30}
 
     responses = run_concurrently(
-        *[partial(create_client(coordinator).post, "/slots", body) for _ in range(8)]
+        [partial(create_client(coordinator).post, "/slots", body) for _ in range(8)]
     )
 
     assert count_status_codes(responses) == {201: 1, 409: 7}

@@ -6,9 +6,10 @@ from redis import RedisError
 
 from chorong.accounts.models import Language
 from chorong.accounts.tests.factories import CoordinatorFactory, GuardianFactory
-from chorong.appointments.notifications import send_status_email
+from chorong.appointments.notifications import queue_status_mail
 from chorong.appointments.tests.helpers import is_taken, post_booking, post_transition
 from chorong.clinics.tests.factories import SlotFactory
+from chorong.outbox.tasks import send_queued_mail
 
 # Notifications follow a commit, which only a transactional test has.
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -74,7 +75,7 @@ def test_each_change_has_its_own_subject_and_message(mailoutbox, language):
     guardian = GuardianFactory(language=language)
 
     for change in GUARDIAN_CHANGES:
-        send_status_email(str(guardian.id), change, STARTS_AT.isoformat())
+        queue_status_mail(recipient=guardian, change=change, starts_at=STARTS_AT)
 
     assert len({message.subject for message in mailoutbox}) == len(GUARDIAN_CHANGES)
     assert len({message.body for message in mailoutbox}) == len(GUARDIAN_CHANGES)
@@ -83,7 +84,9 @@ def test_each_change_has_its_own_subject_and_message(mailoutbox, language):
 @pytest.mark.parametrize("language", Language.values)
 @pytest.mark.parametrize("create_user", [GuardianFactory, CoordinatorFactory])
 def test_mail_gives_the_time_in_korea(mailoutbox, create_user, language):
-    send_status_email(str(create_user(language=language).id), "requested", STARTS_AT.isoformat())
+    recipient = create_user(language=language)
+
+    queue_status_mail(recipient=recipient, change="requested", starts_at=STARTS_AT)
 
     assert "2030-01-11 14:30" in mailoutbox[0].body
 
@@ -92,10 +95,32 @@ def test_booking_succeeds_while_redis_is_down(guardian_client, child):
     slot = SlotFactory()
 
     with (
-        mock.patch.object(send_status_email, "delay", side_effect=RedisError),
+        mock.patch.object(send_queued_mail, "delay", side_effect=RedisError),
         mock.patch("channels.layers.InMemoryChannelLayer.group_send", side_effect=RedisError),
     ):
         response = post_booking(guardian_client, child, slot)
 
     assert response.status_code == 201
     assert is_taken(slot)
+
+
+def test_decline_made_while_redis_is_down_is_mailed_by_the_job(
+    create_appointment, coordinator_client, mailoutbox
+):
+    with mock.patch.object(send_queued_mail, "delay", side_effect=RedisError):
+        post_transition(coordinator_client, create_appointment(), "decline", reason="Closed")
+    assert mailoutbox == []
+
+    send_queued_mail()
+
+    assert mailoutbox[0].subject == "The clinic could not take your appointment"
+
+
+def test_coordinator_with_a_pending_deletion_gets_no_mail(
+    guardian, guardian_client, child, coordinator, coordinator_client, mailoutbox
+):
+    coordinator_client.post("/me/deletion")
+
+    post_booking(guardian_client, child, SlotFactory(clinic=coordinator.clinic))
+
+    assert get_recipients(mailoutbox) == [guardian.email]

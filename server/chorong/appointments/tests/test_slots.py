@@ -4,9 +4,10 @@ from uuid import uuid4
 import pytest
 import time_machine
 
-from chorong.appointments.tests.helpers import count_queries, get_error, get_ids, get_result_ids
+from chorong.appointments.tests.helpers import get_ids, get_result_ids
 from chorong.clinics.models import CLINIC_TIME_ZONE, Slot
 from chorong.clinics.tests.factories import SlotFactory
+from chorong.common.tests.helpers import count_queries, get_error
 
 pytestmark = pytest.mark.django_db
 
@@ -79,7 +80,12 @@ def test_adjacent_slot_and_another_clinics_slot_do_not_overlap(clinic, coordinat
 
 @pytest.mark.parametrize(
     ("field", "value"),
-    [("startsAt", build_seoul_time(7, 11)), ("startsAt", "2032-01-01T10:00Z"), ("durationMin", 0)],
+    [
+        ("startsAt", build_seoul_time(7, 11)),
+        ("startsAt", "2032-01-01T10:00Z"),
+        ("startsAt", "0001-01-01T00:00"),
+        ("durationMin", 0),
+    ],
 )
 def test_invalid_slot_field_is_named(coordinator_client, field, value):
     response = post_slot(coordinator_client, build_seoul_time(8, 10), **{field: value})
@@ -105,6 +111,12 @@ def test_deleting_a_freed_slot_keeps_the_appointments_time(create_appointment, c
     body = coordinator_client.get(f"/appointments/{appointment.id}").json()
     assert body["slotId"] is None
     assert body["slot"] == {"startsAt": "2030-01-09T00:00:00Z", "durationMin": 30}
+
+
+def test_time_without_an_offset_is_in_korea(coordinator_client):
+    response = post_slot(coordinator_client, "2030-01-09T10:00")
+
+    assert response.json()["startsAt"] == "2030-01-09T01:00:00Z"
 
 
 def test_day_view_follows_korean_midnight(clinic, coordinator_client):

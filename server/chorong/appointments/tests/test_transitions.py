@@ -8,7 +8,6 @@ from chorong.appointments.models import AppointmentStatus
 from chorong.appointments.tests.factories import AppointmentFactory
 from chorong.appointments.tests.helpers import (
     add_hours_to_now,
-    get_error,
     get_result_ids,
     is_taken,
     post_booking,
@@ -16,6 +15,7 @@ from chorong.appointments.tests.helpers import (
 )
 from chorong.children.models import Reminder, ReminderKind
 from chorong.clinics.tests.factories import SlotFactory
+from chorong.common.tests.helpers import get_error
 
 pytestmark = pytest.mark.django_db
 

@@ -7,6 +7,7 @@ from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.generics import ListAPIView, RetrieveAPIView
 
 from chorong.accounts.authentication import get_request_user
+from chorong.accounts.views import GuardianView
 from chorong.appointments.clinic_search import (
     attach_next_slots,
     get_visible_clinics,
@@ -17,27 +18,25 @@ from chorong.appointments.serializers.slots import SlotQuerySerializer
 from chorong.appointments.views.base import CardPagination
 from chorong.clinics.models import Clinic, Slot
 from chorong.clinics.serializers import ClinicSerializer, SlotSerializer
-from chorong.common.permissions import IsGuardian
 from chorong.common.serializers import validate_input
 
 
 @extend_schema_view(
     get=extend_schema(operation_id="list_clinics", parameters=[ClinicQuerySerializer])
 )
-class ClinicListView(ListAPIView[Clinic]):
+class ClinicListView(GuardianView, ListAPIView[Clinic]):
     """Active eye clinics, nearest to the guardian's district first.
 
     403 `region_not_supported` outside Korea; 409 `district_required` with no district.
     """
 
-    permission_classes = (IsGuardian,)
     serializer_class = NearbyClinicSerializer
     pagination_class = CardPagination
 
     def get_queryset(self) -> QuerySet[Clinic]:
         # In a QueryDict, DRF reads an omitted boolean as false.
         query = validate_input(ClinicQuerySerializer, self.request.query_params.dict())
-        return search_clinics(guardian=get_request_user(self.request), **query)
+        return search_clinics(guardian=self.guardian, **query)
 
     def paginate_queryset(self, queryset: Any) -> Any:
         page = super().paginate_queryset(queryset) or []

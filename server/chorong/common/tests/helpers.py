@@ -34,6 +34,7 @@ def run_concurrently(functions):
         finally:
             connection.close()
 
+    connection.close()  # Leaves every pooled connection to the threads.
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(run_function, functions))
 

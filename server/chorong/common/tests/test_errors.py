@@ -20,6 +20,14 @@ def test_malformed_json_is_a_bad_request(guardian_client):
     assert get_error(post_json_text(guardian_client, "{")) == (400, "bad_request")
 
 
+def test_charset_of_the_content_type_is_ignored(guardian_client):
+    response = guardian_client.generic(
+        "PATCH", "/me", b'{"language": "ko"}', "application/json; charset=hex"
+    )
+
+    assert response.json()["language"] == "ko"
+
+
 def test_deeply_nested_json_is_a_bad_request(guardian_client):
     response = post_json_text(guardian_client, "[" * 900 + "]" * 900)
 

@@ -134,6 +134,12 @@ def test_invitation_refuses_a_guardians_address(operator_client):
     assert list(response.context["adminform"].errors) == ["email"]
 
 
+def test_invitation_refuses_an_address_that_cannot_sign_in(operator_client):
+    response = post_invitation(operator_client, "desk@예시.test", ClinicFactory().id)
+
+    assert list(response.context["adminform"].errors) == ["email"]
+
+
 def test_invitation_requires_a_clinic(operator_client):
     response = post_invitation(operator_client, "desk@example.com", "")
 

@@ -7,9 +7,8 @@ from reportlab.lib.colors import white
 from reportlab.lib.enums import TA_RIGHT
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import Flowable, Frame, KeepInFrame, Spacer
-from rest_framework import status
 
-from chorong.common.errors import ApiError, ErrorCode
+from chorong.common.errors import ConflictError, ErrorCode
 from chorong.screenings.choices import VisionTestStatus
 from chorong.screenings.models import VisionTest
 from chorong.screenings.report import result_sections, theme
@@ -29,10 +28,9 @@ _render_lock = threading.Lock()
 
 def render_report(*, test: VisionTest, language: str) -> bytes:
     if test.status != VisionTestStatus.COMPLETED:
-        raise ApiError(
+        raise ConflictError(
             ErrorCode.TEST_NOT_COMPLETED,
             f"A report needs a completed test; the status is {test.status}.",
-            status_code=status.HTTP_409_CONFLICT,
         )
     history = test.child.tests.filter_completed().filter(finished_at__lte=test.finished_at)
     context = ReportContext(test=test, history=list(history), texts=TEXTS_BY_LANGUAGE[language])

@@ -4,6 +4,7 @@ import unicodedata
 from xml.sax.saxutils import escape
 
 from reportlab.pdfbase import pdfmetrics
+from reportlab.pdfbase.ttfonts import TTFont
 from reportlab.platypus import Flowable, Paragraph
 
 from chorong.screenings.report import theme
@@ -30,6 +31,8 @@ def _build_markup(character: str) -> str:
 
 def _find_font(character: str) -> str | None:
     for font_name in NAME_FONTS:
-        if pdfmetrics.getFont(font_name).face.charToGlyph.get(ord(character)):
+        font = pdfmetrics.getFont(font_name)
+        assert isinstance(font, TTFont)
+        if font.face.charToGlyph.get(ord(character)):
             return font_name
     return None
