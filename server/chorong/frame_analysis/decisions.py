@@ -10,13 +10,13 @@ from chorong.frame_analysis.networks import EyeEstimates, FaceEstimate, compute_
 from chorong.frame_analysis.results import EyeCovered
 
 MIN_FACE_PROBABILITY = 0.97
-MIN_COVERED_PROBABILITY = 0.88
+MIN_COVERED_PROBABILITY = 0.93
 MAX_UNCOVERED_PROBABILITY = 0.2
 MAX_YAW_DEGREES = 27
 MAX_IPD_ERROR = 0.06
 MIN_IPD_PX = 8
-# Bounds a network's certainty, so that one alone cannot outvote the other.
-PROBABILITY_MARGIN = 1e-3
+# Keeps the log-odds finite, and bounds how far one network can outvote the other.
+PROBABILITY_MARGIN = 1e-4
 
 
 @dataclass(frozen=True)

@@ -12,7 +12,7 @@ from chorong.frame_analysis.networks import compute_probabilities, load_network
 INPUT_SIZE_MULTIPLE = 32
 MIN_INPUT_SIDE = 12
 ANCHOR_STRIDE = 4
-MIN_SCORE = 0.35
+MIN_SCORE = 0.28
 MAX_OVERLAP = 0.3
 # Columns of the geometry output, in input pixels; positions are relative to the anchor.
 CENTER, SIZE, EYES = slice(0, 2), slice(2, 4), slice(4, 8)

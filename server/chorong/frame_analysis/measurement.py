@@ -40,10 +40,12 @@ class FaceMeasurer:
             return None
         region = resize_image(region, scale)
 
-        def convert_to_image(points: Points) -> Points:
-            return (points + 0.5) / scale - 0.5 + np.array([left, top])
+        region_origin: Points = np.array([left, top], np.float64)
 
-        eye_line = Alignment.from_pupils((detection.eyes - (left, top) + 0.5) * scale - 0.5)
+        def convert_to_image(points: Points) -> Points:
+            return (points + 0.5) / scale - 0.5 + region_origin
+
+        eye_line = Alignment.from_pupils((detection.eyes - region_origin + 0.5) * scale - 0.5)
         alignment = replace(eye_line, x_axis=eye_line.x_axis * ipd_px * scale / eye_line.ipd_px)
         for _ in range(ALIGNMENT_PASS_COUNT):
             face = self._face_network.estimate_face(region, [alignment])

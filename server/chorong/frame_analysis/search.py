@@ -30,16 +30,20 @@ class FaceSearch:
             detections = [
                 detection
                 for candidate in candidates
-                if (detection := self._redetect_face(image, candidate))
+                if (detection := self._redetect_face(image, candidate, scale))
             ]
             if measurements := self._measure_faces(image, detections):
                 return measurements
         detections = self._overview_detector.detect_faces(image, OVERVIEW_SIZE / long_side)
         return self._measure_faces(image, detections[:MAX_CANDIDATE_COUNT])
 
-    def _redetect_face(self, image: NDArray[np.uint8], candidate: Detection) -> Detection | None:
-        """Detect the candidate again at the size where the detector is most reliable."""
+    def _redetect_face(
+        self, image: NDArray[np.uint8], candidate: Detection, search_scale: float
+    ) -> Detection | None:
+        """Detect a small candidate again, magnified to where the detector is more reliable."""
         side = round(SURROUNDINGS_PER_BOX_SIZE * candidate.size)
+        if side * search_scale >= OVERVIEW_SIZE:
+            return candidate
         top_left = np.rint(candidate.center - side / 2)
         surroundings = extract_square(image, top_left, side)
         for detection in self._overview_detector.detect_faces(surroundings, OVERVIEW_SIZE / side):
