@@ -1,30 +1,45 @@
 import type { Reducer } from '@reduxjs/toolkit';
-import { type PersistedState, persistReducer } from 'redux-persist';
+import {
+  createMigrate,
+  type MigrationManifest,
+  type PersistedState,
+  persistReducer,
+} from 'redux-persist';
 import * as v from 'valibot';
 
 import type { KeyValueStorage } from '../../services/device/keyValueStorage';
 
+const FIRST_VERSION = 1;
+
 interface PersistOptions<State> {
   key: string;
-  /** Increment it when a stored value changes its meaning but still fits `schema`. */
-  version: number;
-  /** Only the keys of this schema are stored. */
+  /** The current format. Only the keys of this schema are stored. */
   schema: v.GenericSchema<Partial<State>> & { entries: object };
+  /** Entry N converts version N - 1 to version N. The highest N is the current version. */
+  migrations?: MigrationManifest;
   storage: KeyValueStorage;
 }
 
-/** Persists a slice. Stored state of another version, or that fails `schema`, is dropped. */
+/**
+ * Persists a slice. Stored state of an earlier version is migrated. It is dropped
+ * when it then fails `schema`, or when a later release wrote it.
+ */
 export function persistValidated<State extends object>(
-  { key, version, schema, storage }: PersistOptions<NoInfer<State>>,
+  { key, schema, migrations = {}, storage }: PersistOptions<NoInfer<State>>,
   reducer: Reducer<State>,
 ) {
-  async function validateStoredState(
-    stored: PersistedState,
-  ): Promise<PersistedState> {
-    if (stored?._persist?.version !== version) {
+  const version = Math.max(
+    FIRST_VERSION,
+    ...Object.keys(migrations).map(Number),
+  );
+  const applyMigrations = createMigrate(migrations);
+
+  async function restoreState(stored: PersistedState): Promise<PersistedState> {
+    if (!stored?._persist || stored._persist.version > version) {
       return undefined;
     }
-    const { success, output } = v.safeParse(schema, stored);
+    const migrated = await applyMigrations(stored, version);
+    const { success, output } = v.safeParse(schema, migrated);
     return success ? { ...output, _persist: stored._persist } : undefined;
   }
 
@@ -34,7 +49,7 @@ export function persistValidated<State extends object>(
       version,
       storage,
       whitelist: Object.keys(schema.entries),
-      migrate: validateStoredState,
+      migrate: restoreState,
       // A timeout would start with empty state, which then overwrites the stored state.
       timeout: 0,
     },

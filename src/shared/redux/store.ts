@@ -22,37 +22,37 @@ import { notificationsSchema, notificationsSlice } from './notificationsSlice';
 import { persistValidated } from './persistence';
 import { sessionSlice } from './sessionSlice';
 import { endSession } from './sessionThunks';
+import { unsentTestsSchema, unsentTestsSlice } from './unsentTestsSlice';
 
 function createRootReducer(storage: KeyValueStorage) {
   return combineReducers({
     [baseApi.reducerPath]: baseApi.reducer,
     appointments: persistValidated(
-      { key: 'appointments', version: 1, schema: appointmentsSchema, storage },
+      { key: 'appointments', schema: appointmentsSchema, storage },
       appointmentsSlice.reducer,
     ),
     cache: persistValidated(
-      { key: 'cache', version: 1, schema: cacheSchema, storage },
+      { key: 'cache', schema: cacheSchema, storage },
       cacheSlice.reducer,
     ),
     calibration: persistValidated(
-      { key: 'calibration', version: 1, schema: calibrationSchema, storage },
+      { key: 'calibration', schema: calibrationSchema, storage },
       calibrationSlice.reducer,
     ),
     connectivity: connectivitySlice.reducer,
     guidance: persistValidated(
-      { key: 'guidance', version: 1, schema: guidanceSchema, storage },
+      { key: 'guidance', schema: guidanceSchema, storage },
       guidanceSlice.reducer,
     ),
     notifications: persistValidated(
-      {
-        key: 'notifications',
-        version: 1,
-        schema: notificationsSchema,
-        storage,
-      },
+      { key: 'notifications', schema: notificationsSchema, storage },
       notificationsSlice.reducer,
     ),
     session: sessionSlice.reducer,
+    unsentTests: persistValidated(
+      { key: 'unsentTests', schema: unsentTestsSchema, storage },
+      unsentTestsSlice.reducer,
+    ),
   });
 }
 
