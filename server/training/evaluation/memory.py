@@ -9,7 +9,7 @@ import psutil
 from chorong.frame_analysis.analyzer import NeuralFrameAnalyzer
 from chorong.frame_analysis.decoding import decode_frame
 
-CROPS_PER_WHOLE_FRAME = 24
+CROPS_PER_WHOLE_FRAME = 20
 
 # A JPEG with its focal length in pixels.
 Upload = tuple[bytes, float]

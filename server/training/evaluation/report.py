@@ -8,15 +8,17 @@ import numpy as np
 from training.evaluation.memory import MemoryUsage
 from training.evaluation.trials import Trial
 
-# A test of six minutes, in which the face is searched for four times and stored six times.
-WHOLE_FRAMES_PER_TEST = 4
-CROPS_PER_TEST = 176 + 6
+# A test of six minutes: 180 uploads, of which every 21st and four searches are whole frames.
+UPLOADS_PER_TEST = 180
+WHOLE_FRAMES_PER_TEST = 12
+STORED_CROPS_PER_TEST = 6
 
 
 @dataclass
 class Results:
     baseline: list[Trial] = field(default_factory=list)
     whole_frames: list[Trial] = field(default_factory=list)
+    compressed_frames: list[Trial] = field(default_factory=list)
     tracked_crops: list[Trial] = field(default_factory=list)
 
 
@@ -66,37 +68,33 @@ ACCURACY_ROWS = [
 
 
 def format_target_table(results: Results, memory: MemoryUsage) -> str:
-    columns = (results.baseline, results.whole_frames, results.tracked_crops)
+    columns = {
+        "Haar baseline": results.baseline,
+        "Whole frame": results.whole_frames,
+        "Whole frame, quality 40": results.compressed_frames,
+        "Tracked crop": results.tracked_crops,
+    }
     rows = [
-        [measure, target, *(format_cell(_select_group(trials, group)) for trials in columns)]
+        [measure, target, *(format_cell(_select_group(t, group)) for t in columns.values())]
         for measure, target, group, format_cell in ACCURACY_ROWS
     ]
-    baseline_ms, whole_ms, crop_ms = (
-        np.mean([trial.cpu_ms for trial in _select_group(trials, "standard")]) for trials in columns
-    )
-    speeds = [f"{ms:.1f} ms ({baseline_ms / ms:.1f}x)" for ms in (whole_ms, crop_ms)]
-    rows.append(["Mean CPU time with decoding", ">= 3x / 10x", f"{baseline_ms:.0f} ms", *speeds])
+    standard_trials = [_select_group(trials, "standard") for trials in columns.values()]
+    times_ms = [np.mean([trial.cpu_ms for trial in trials]) for trials in standard_trials]
+    speeds = [f"{time_ms:.0f} ms ({times_ms[0] / time_ms:.1f}x)" for time_ms in times_ms]
+    rows.append(["Mean CPU time with decoding", ">= 3x, crop >= 10x", *speeds])
 
-    whole_mb, crop_mb = (
-        np.mean([len(trial.frame.jpeg) for trial in _select_group(trials, "standard")]) / 1e6
-        for trials in columns[1:]
+    *frame_sizes_mb, crop_mb = (
+        np.mean([len(trial.frame.jpeg) for trial in trials]) / 1e6 for trials in standard_trials
     )
-    untracked = f"{(WHOLE_FRAMES_PER_TEST + CROPS_PER_TEST) * whole_mb:.0f} MB"
-    tracked = f"{WHOLE_FRAMES_PER_TEST * whole_mb + CROPS_PER_TEST * crop_mb:.1f} MB"
-    rows.append(["Upload for a 6-minute test", "<= 5 MB", untracked, untracked, tracked])
+    crop_count = UPLOADS_PER_TEST - WHOLE_FRAMES_PER_TEST + STORED_CROPS_PER_TEST
+    uploads_mb = [UPLOADS_PER_TEST * frame_mb for frame_mb in frame_sizes_mb]
+    uploads_mb.append(WHOLE_FRAMES_PER_TEST * frame_sizes_mb[-1] + crop_count * crop_mb)
+    rows.append(["Upload for a 6-minute test", "<= 5 MB", *(f"{mb:.1f} MB" for mb in uploads_mb)])
+
     peaks = f"{memory.first_half_peak_mb:.0f} MB, then {memory.second_half_peak_mb:.0f} MB"
-    rows.append(
-        [
-            f"Memory in each half of {memory.frame_count} frames",
-            "<= 400 MB, flat",
-            "-",
-            peaks,
-            "same run",
-        ]
-    )
-    return _format_table(
-        ["Measure", "Target", "Haar baseline", "Whole frame", "Tracked crop"], rows
-    )
+    measure = f"Peak memory in each half of {memory.frame_count} mixed frames"
+    rows.append([measure, "<= 400 MB, flat", "-", "-", "-", peaks])
+    return _format_table(["Measure", "Target", *columns], rows)
 
 
 def format_group_table(trials: list[Trial]) -> str:

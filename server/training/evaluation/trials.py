@@ -1,7 +1,7 @@
 """Runs an analyzer on a frame as the server does, and compares its result with the truth."""
 
 import time
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import numpy as np
 
@@ -10,6 +10,8 @@ from chorong.frame_analysis.results import BoundingBox, EyeCovered, FrameAnalysi
 from training.synthesis.camera import encode_jpeg
 from training.synthesis.frames import Frame, Scene
 
+# These three follow the app's src/domain/faceTracking.ts.
+WHOLE_FRAME_QUALITY = 40
 TRACKED_CROP_SIDE_PER_BOX_SIDE = 3
 TRACKED_CROP_QUALITY = 90
 EYE_COVERED_BY_COVERAGE: dict[tuple[float, float], EyeCovered] = {
@@ -60,6 +62,11 @@ def run_trial(analyzer: FrameAnalyzer, group: str, scene: Scene, frame: Frame) -
     start = time.process_time()
     analysis = analyzer.analyze_frame(decode_frame(frame.jpeg), scene.focal_length_px)
     return Trial(group, scene, frame, analysis, 1000 * (time.process_time() - start))
+
+
+def compress_whole_frame(frame: Frame) -> Frame:
+    """Return the frame at the quality with which the app uploads it."""
+    return replace(frame, jpeg=encode_jpeg(decode_frame(frame.jpeg), WHOLE_FRAME_QUALITY))
 
 
 def crop_tracked_frame(frame: Frame, box: BoundingBox) -> Frame:
