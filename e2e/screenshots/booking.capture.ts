@@ -90,6 +90,9 @@ test('Hospital List from a result', async ({
   await getButton(page, t('result:findSpecialist')).click();
   await getSlotChip(page, '10:00').click();
   await captureScreen('clinics-for-result');
+
+  await phone.setOffline(true);
+  await captureScreen('clinics-offline');
 });
 
 test('Booking a time', async ({
@@ -185,8 +188,18 @@ test('Appointments', async ({
     name: LONG_NAMES[language],
   });
   const { api } = clinic.coordinator;
+  const restoreRequests = await phone.failRequests('/appointments*');
+  const releaseRequests = await phone.holdRequests('/appointments*');
   await phone.launchApp(family.guardian);
   await getButton(page, t('children:home.appointments')).click();
+  await captureScreen('appointments-loading');
+
+  releaseRequests();
+  await expect(page.getByText(t('common:loadFailed'))).toBeVisible();
+  await captureScreen('appointments-error');
+
+  await restoreRequests();
+  await getButton(page, t('common:tryAgain')).click();
   await expect(
     page.getByText(t('booking:appointments.empty.upcoming.title')),
   ).toBeVisible();

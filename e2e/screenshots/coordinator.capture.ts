@@ -45,6 +45,12 @@ test('Inbox without requests', async ({
     page.getByText(t('coordinator:inbox.empty.requests.title')),
   ).toBeVisible();
   await captureScreen('inbox-empty');
+
+  await page.getByLabel(t('coordinator:inbox.search')).fill('Doyun');
+  await expect(
+    page.getByText(t('coordinator:inbox.noMatchMessage')),
+  ).toBeVisible();
+  await captureScreen('inbox-no-match');
 });
 
 test('Answering requests', async ({

@@ -10,18 +10,20 @@ export const result = {
     refer: 'Have {{name}}’s eyes examined',
   },
   reason: {
-    none: 'Both eyes are in the expected range at age {{age}}.',
+    none: 'Both eyes are in the expected range at age\u00A0{{age}}.',
     rightEyeLow:
-      'The right eye sees less clearly than expected at age {{age}}.',
-    leftEyeLow: 'The left eye sees less clearly than expected at age {{age}}.',
-    bothEyesLow: 'Both eyes see less clearly than expected at age {{age}}.',
+      'The right eye sees less clearly than expected at age\u00A0{{age}}.',
+    leftEyeLow:
+      'The left eye sees less clearly than expected at age\u00A0{{age}}.',
+    bothEyesLow:
+      'Both eyes see less clearly than expected at age\u00A0{{age}}.',
     gap: 'The two eyes see differently.',
     rightEyeBorderline:
-      'The right eye is just below the expected range at age {{age}}.',
+      'The right eye is just below the expected range at age\u00A0{{age}}.',
     leftEyeBorderline:
-      'The left eye is just below the expected range at age {{age}}.',
+      'The left eye is just below the expected range at age\u00A0{{age}}.',
     bothEyesBorderline:
-      'Both eyes are just below the expected range at age {{age}}.',
+      'Both eyes are just below the expected range at age\u00A0{{age}}.',
   },
   adviceTitle: 'What to do',
   advice: {
@@ -54,7 +56,7 @@ export const result = {
   acuityLabel: '{{eye}}: {{acuity}}',
   belowLowestAcuity: 'below 0.1',
   expectedRange:
-    'Expected at age {{age}}: {{acuity}} or higher, with the eyes at most one level apart.',
+    'Expected at age\u00A0{{age}}: {{acuity}} or higher, with the eyes at most one level apart.',
   nextTest: 'Next test',
   nextRoutineTest: 'Next routine test',
   distance: 'Measured distance',

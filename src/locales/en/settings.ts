@@ -39,7 +39,7 @@ export const settings = {
     notSet: 'Not set',
     title: 'Your district',
     search: 'Search districts',
-    placeholder: 'Mapo-gu, Suwon, 마포구',
+    placeholder: 'Mapo-gu or 마포구',
     hint: 'Clinics are sorted by distance from here.',
     resultCount_one: '{{count}} district found',
     resultCount_other: '{{count}} districts found',

@@ -62,7 +62,9 @@ export function InboxCard({
               )
             }
           >
-            <AppText variant="heading">{childSummary}</AppText>
+            <AppText variant="heading" maxFontSizeMultiplier={1.6}>
+              {childSummary}
+            </AppText>
             <AppText variant="captionStrong" isSecondary>
               {time}
             </AppText>

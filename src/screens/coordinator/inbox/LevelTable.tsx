@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
-import { EyeLabel } from '../../../components/common/EyeLabel';
+import { layoutStyles } from '../../../components/common/layoutStyles';
 import { formatAcuity } from '../../../locales/formats';
 import {
   type CompletedTest,
@@ -15,6 +15,7 @@ import { createThemedStyles, useTheme } from '../../../styles/theme';
 import { radius, spacing } from '../../../styles/tokens';
 
 const SYMBOL_NUMBERS = [1, 2, 3, 4, 5];
+const COLOR_BY_EYE = { R: 'rightEye', L: 'leftEye' } as const;
 
 interface LevelCellProps {
   test: CompletedTest;
@@ -32,8 +33,7 @@ function LevelCell({ test, eye, result }: LevelCellProps): ReactElement {
   }
   const { level, correctCount } = result;
   const isPassed = level <= getAcuity(test, eye);
-  const eyeColor = eye === 'R' ? colors.rightEye : colors.leftEye;
-  const color = isPassed ? eyeColor : colors.danger.foreground;
+  const color = isPassed ? colors[COLOR_BY_EYE[eye]] : colors.danger.foreground;
   return (
     <View
       accessible
@@ -69,7 +69,8 @@ function LevelCell({ test, eye, result }: LevelCellProps): ReactElement {
 
 /** How many symbols each eye read correctly at each level. */
 export function LevelTable({ test }: { test: CompletedTest }): ReactElement {
-  const { t } = useTranslation('coordinator');
+  const { t } = useTranslation(['coordinator', 'common']);
+  const { colors } = useTheme();
   const styles = useStyles();
   const resultsByEye = { R: test.rightLevels, L: test.leftLevels };
   const longerResults =
@@ -89,9 +90,15 @@ export function LevelTable({ test }: { test: CompletedTest }): ReactElement {
             {t('detail.level')}
           </AppText>
           {EYES.map(eye => (
-            <View key={eye} style={styles.cell}>
-              <EyeLabel eye={eye} />
-            </View>
+            <AppText
+              key={eye}
+              variant="captionStrong"
+              color={colors[COLOR_BY_EYE[eye]]}
+              maxFontSizeMultiplier={1.4}
+              style={layoutStyles.fill}
+            >
+              {t(`common:eye.${eye}`)}
+            </AppText>
           ))}
         </View>
         {longerResults.map(({ level }, index) => (

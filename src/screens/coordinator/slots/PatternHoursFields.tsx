@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type Control, useController, useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -11,7 +11,7 @@ import { Field } from '../../../components/common/Field';
 import { IconButton } from '../../../components/common/IconButton';
 import { layoutStyles } from '../../../components/common/layoutStyles';
 import { localizeMoment } from '../../../locales/formats';
-import { spacing } from '../../../styles/tokens';
+import { spacing, typography } from '../../../styles/tokens';
 import { translateFieldError } from '../fieldErrors';
 import { DurationField } from './DurationField';
 import { MAX_TIME_RANGE_COUNT, type PatternValues } from './slotForms';
@@ -32,6 +32,8 @@ function TimeRangeRow({
   onRemove,
 }: TimeRangeRowProps): ReactElement {
   const { t } = useTranslation('coordinator');
+  const labelHeight =
+    typography.captionStrong.lineHeight * useWindowDimensions().fontScale;
   const number = index + 1;
   const controllers = {
     from: useController({
@@ -56,7 +58,7 @@ function TimeRangeRow({
         </View>
       ))}
       {onRemove && (
-        <View style={styles.removeButton}>
+        <View style={[styles.removeButton, { paddingTop: labelHeight }]}>
           <IconButton
             icon="close"
             label={t('pattern.removeRange', { number })}
@@ -154,5 +156,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.xl },
   range: { flexDirection: 'row', gap: spacing.sm },
   // Level with the inputs, below their labels.
-  removeButton: { marginTop: 30, marginRight: -spacing.sm },
+  removeButton: { marginTop: 10, marginRight: -spacing.sm },
 });

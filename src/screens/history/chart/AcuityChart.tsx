@@ -36,7 +36,8 @@ const AXIS_LABEL_PROPS = {
   variant: 'caption',
   isSecondary: true,
   numberOfLines: 1,
-  maxFontSizeMultiplier: 1.1,
+  // The labels are positioned on a fixed grid. Each value also appears in the list, which scales.
+  allowFontScaling: false,
 } as const;
 /** Longer spans are labelled by month. */
 const MAX_DAY_LABEL_SPAN_MONTHS = 6;

@@ -29,7 +29,7 @@ function buildDiamondPath(points: PointsArray): string {
     .join('');
 }
 
-/** The plot area alone. Its labels are native text, which follows the font scale. */
+/** The plot area alone. `AcuityChart` draws its labels as native text. */
 export function AcuityPlot({ layout }: { layout: ChartLayout }): ReactElement {
   const { colors } = useTheme();
   const lineWidth = layout.data.length > MAX_MARKER_COUNT ? 1.5 : 2.5;
