@@ -185,7 +185,7 @@ def test_status_for_each_caller(route, scenario, create_client):
 
 
 @pytest.mark.parametrize("caller", ["other guardian", "other clinic's coordinator"])
-def test_no_response_to_a_stranger_mentions_the_family(caller, scenario, create_client):
+def test_no_response_to_an_unrelated_user_mentions_the_family(caller, scenario, create_client):
     client = build_client(caller, scenario, create_client)
     read_routes = [route for route in ROUTES if route.startswith("GET")]
 

@@ -88,7 +88,7 @@ class EventsConsumer(AsyncWebsocketConsumer):
         session = await authenticate(access_token)
         await self.join_group(get_session_group(session.id))
 
-        # A revocation between the first check and joining the group would have gone unheard.
+        # A revocation between the first check and joining the group would be missed.
         user = (await authenticate(access_token)).user
         if user.deletion_requested_at is not None:
             await self.close(CloseCode.SESSION_ENDED)

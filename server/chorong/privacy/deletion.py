@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from chorong.accounts.models import SignInCode, User
 from chorong.accounts.sessions import close_session_sockets, revoke_user_sessions
-from chorong.appointments.services.deletion import cancel_open_appointments
+from chorong.appointments.services.deletion import cancel_open_appointments, delete_appointments
 from chorong.children.models import Reminder
 from chorong.children.services import lock_child
 from chorong.outbox.services import queue_mail
@@ -19,7 +19,7 @@ from chorong.screenings.models import EyeCheckFrame
 @transaction.atomic
 def delete_child(*, guardian: User, child_id: UUID) -> None:
     child = lock_child(guardian=guardian, child_id=child_id)
-    cancel_open_appointments(child_ids=[child.id])
+    delete_appointments(child=child)
     # Evaluating the query locks the tests, so no frame can be added from here on.
     tests = list(child.tests.select_for_update(no_key=True))
     delete_frames(EyeCheckFrame.objects.filter(test__in=tests))

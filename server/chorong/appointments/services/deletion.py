@@ -3,7 +3,8 @@ from uuid import UUID
 
 from django.db import transaction
 
-from chorong.appointments.models import OPEN_STATUSES, ClosureReason
+from chorong.appointments.models import OPEN_STATUSES, AppointmentStatus, ClosureReason
+from chorong.appointments.services.slots import release_slot
 from chorong.appointments.services.transitions import close_appointment, lock_appointments
 from chorong.children.models import Child
 
@@ -20,3 +21,11 @@ def cancel_open_appointments(*, child_ids: Iterable[UUID]) -> None:
     )
     for appointment in lock_appointments().filter(child__in=children, status__in=OPEN_STATUSES):
         close_appointment(appointment, ClosureReason.DATA_DELETED)
+
+
+def delete_appointments(*, child: Child) -> None:
+    """Delete the child's appointments, and leave no slot taken without a holder."""
+    cancel_open_appointments(child_ids=[child.id])
+    for appointment in child.appointments.filter(status=AppointmentStatus.COMPLETED):
+        release_slot(appointment)
+    child.appointments.all().delete()

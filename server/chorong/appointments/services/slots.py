@@ -36,7 +36,7 @@ def take_slot(candidates: SlotQuerySet, slot_id: UUID) -> Slot:
 
 
 def release_slot(appointment: Appointment) -> None:
-    assert appointment.slot_id is not None  # By the constraint appointment_open_has_slot.
+    assert appointment.slot_id is not None  # A taken slot cannot be deleted.
     Slot.objects.filter(id=appointment.slot_id).update(taken=False)
     publish_slots_changed(clinic_id=appointment.clinic_id)
 

@@ -61,7 +61,7 @@ def _open_tables(path: Path) -> Iterator[Iterable[Cells]]:
     if path.suffix.lower() in WORKBOOK_SUFFIXES:
         with CalamineWorkbook.from_path(path) as workbook:
             for sheet_name in workbook.sheet_names:
-                sheet = workbook.get_sheet_by_name(sheet_name)
+                sheet = workbook.get_sheet_by_name(sheet_name, load_merged_cells=False)
                 yield sheet.iter_rows() if sheet.height else []
         return
 

@@ -186,6 +186,15 @@ def test_deleting_a_child_frees_the_slot_and_tells_the_clinic(
     assert [coordinator.email] in [message.to for message in mail.outbox]
 
 
+def test_deleting_a_child_frees_the_slot_of_a_completed_appointment(guardian_client, child):
+    slot = AppointmentFactory(child=child, status="completed").slot
+
+    guardian_client.delete(f"/children/{child.id}")
+
+    slot.refresh_from_db()
+    assert not slot.taken
+
+
 def test_deleting_a_child_keeps_the_sibling(guardian, guardian_client, child):
     sibling_frame = EyeCheckFrameFactory(test__child__guardian=guardian)
     EyeCheckFrameFactory(test__child=child)

@@ -118,6 +118,15 @@ def test_past_reminders_are_not_listed(create_client, guardian, child, time_mach
     assert list(list_send_times(create_client(guardian))) == ["due0d"]
 
 
+def test_reminder_is_sent_once_its_time_has_passed(create_client, guardian, child, time_machine):
+    run_screening(child, 0.8, 0.8)
+    time_machine.move_to(datetime(2027, 7, 25, tzinfo=UTC))
+
+    reminders = create_client(guardian).get("/me/export").json()["reminders"]
+
+    assert {row["kind"]: row["sent"] for row in reminders} == {"due7d": True, "due0d": False}
+
+
 def schedule_appointment(child, lead_time):
     appointment_id = uuid4()
     schedule_appointment_reminder(

@@ -95,7 +95,7 @@ def test_character_that_no_font_has_is_printed_as_its_code_point(guardian, guard
 
 
 @pytest.mark.parametrize("language", ["en", "ko"])
-def test_fullest_report_fits_one_page(guardian, guardian_client, language):
+def test_report_with_the_most_content_fits_one_page(guardian, guardian_client, language):
     child = ChildFactory(guardian=guardian, name="별" * 30)
     for index in range(1, 200):
         CompletedTestFactory(child=child, finished_at=timezone.now() - timedelta(days=index))
