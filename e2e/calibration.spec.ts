@@ -24,6 +24,7 @@ test('a phone with no known density draws the symbol to the scale of a card', as
   await flow.completeChecklist();
   await flow.submitSetup();
 
+  await flow.waitForSymbol();
   const symbol = await flow.symbol.locator('path').boundingBox();
   expect((symbol!.height / card!.height) * CARD_HEIGHT_MM).toBeCloseTo(
     LARGEST_SYMBOL_MM,
@@ -48,7 +49,7 @@ test('a tape measurement lets a child with a wide face test at a true 3 m', asyn
   await flow.completeChecklist();
   const testId = await flow.submitSetup();
 
-  await expect(flow.symbol).toBeVisible();
+  await expect(flow.symbol).toBeVisible({ timeout: MEASUREMENT_TIMEOUT_MS });
   const { data } = await guardian.api.get(`/tests/${testId}`);
   expect(data.distanceMethod).toBe('calibrated');
 });
@@ -73,5 +74,5 @@ test('a camera with no focal length needs the tape measurement first', async ({
   await phone.updateState({ coveredEye: 'L' });
   await flow.submitSetup();
 
-  await expect(flow.symbol).toBeVisible();
+  await expect(flow.symbol).toBeVisible({ timeout: MEASUREMENT_TIMEOUT_MS });
 });

@@ -39,17 +39,26 @@ test('Test Setup', async ({
   await captureScreen('setup-permission');
 });
 
-test('a child too young for the test', async ({
+test('children outside the age range', async ({
   phone,
   seed,
+  t,
   flow,
   captureScreen,
 }) => {
   const guardian = await seed.createGuardian();
-  const child = await seed.createChild(guardian, { ageYears: 2 });
+  const toddler = await seed.createChild(guardian, {
+    name: 'Doyun',
+    ageYears: 2,
+  });
+  const teenager = await seed.createChild(guardian, { ageYears: 13 });
   await phone.launchApp(guardian);
-  await flow.openSetup(child.name);
+  await flow.openSetup(toddler.name);
   await captureScreen('setup-too-young');
+
+  await flow.getButton(t('common:close')).click();
+  await flow.openSetup(teenager.name);
+  await captureScreen('setup-too-old');
 });
 
 test('practice', async ({ page, phone, seed, t, flow, captureScreen }) => {
@@ -78,7 +87,7 @@ test('a whole test', async ({ page, phone, seed, t, flow, captureScreen }) => {
   await captureScreen('position-green');
 
   await flow.answerCorrectly(1);
-  await flow.readDirection();
+  await flow.waitForSymbol();
   await captureScreen('run');
 
   await phone.updateState({ coveredEye: 'R' });
@@ -94,6 +103,9 @@ test('a whole test', async ({ page, phone, seed, t, flow, captureScreen }) => {
   await flow.testEye('L', 0);
   await flow.getButton(t('common:tryAgain')).waitFor();
   await captureScreen('finish-save-failed');
+
+  await flow.getButton(t('screening:backToHome')).click();
+  await captureScreen('home-result-waiting');
 });
 
 test('an interrupted test', async ({
@@ -123,6 +135,11 @@ test('an interrupted test', async ({
   await phone.failRequests('/tests/*/analyze');
   await flow.getButton(t('common:tryAgain')).waitFor();
   await captureScreen('paused-analyzer-failure');
+
+  await flow.getButton(t('common:tryAgain')).click();
+  await phone.updateState({ hasCameraFailed: true });
+  await page.getByText(t('screening:interruption.cameraError.title')).waitFor();
+  await captureScreen('paused-camera-error');
 
   await flow.getButton(t('common:close')).click();
   await captureScreen('exit-sheet');

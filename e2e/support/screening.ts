@@ -1,14 +1,22 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import type { Direction } from '../../src/domain/optotype';
-import type { Answer, Eye } from '../../src/domain/screening/procedure';
+import { type Direction, DIRECTIONS } from '../../src/domain/optotype';
+import type { Eye } from '../../src/domain/screening/procedure';
 import type { Phone } from './phone';
 
 type Translate = TFunction<['common', 'children', 'screening']>;
 
 /** The analyzer needs several frames, 2 s apart, before a symbol shows. */
 const SYMBOL_TIMEOUT_MS = 60_000;
+
+function chooseCorrectAnswer(direction: Direction): Direction {
+  return direction;
+}
+
+function chooseWrongAnswer(direction: Direction): Direction {
+  return direction === 'up' ? 'down' : 'up';
+}
 
 /** Takes a screening through the UI, as the guardian and a child with a known acuity. */
 export class ScreeningFlow {
@@ -31,13 +39,8 @@ export class ScreeningFlow {
 
   /** Matches the progress indicator at symbol `number` of size `level`, both from 1. */
   getProgress(level: number, number: number): Locator {
-    return this.page.getByRole('img', {
-      name: this.t('screening:run.progress', {
-        level,
-        levelCount: 10,
-        number,
-        total: 5,
-      }),
+    const values = { level, levelCount: 10, number, total: 5 };
+    return this.page.getByLabel(this.t('screening:run.progress', values), {
       exact: true,
     });
   }
@@ -70,20 +73,35 @@ export class ScreeningFlow {
     return this.submitSetup();
   }
 
-  async readDirection(): Promise<Direction> {
-    const testId = await this.symbol.getAttribute('data-testid', {
-      timeout: SYMBOL_TIMEOUT_MS,
-    });
-    return testId!.replace('optotype-', '') as Direction;
+  async waitForSymbol(): Promise<void> {
+    await this.symbol.waitFor({ timeout: SYMBOL_TIMEOUT_MS });
   }
 
-  async tapAnswer(answer: Answer): Promise<void> {
-    await this.getButton(this.t(`screening:run.answer.${answer}`)).click();
+  /**
+   * Matches the button that answers whichever symbol is shown when it is clicked.
+   * Reading the symbol first would race with a pause, which draws a new direction.
+   */
+  private getAnswerButton(
+    scope: Locator,
+    chooseAnswer: (direction: Direction) => Direction,
+  ): Locator {
+    return DIRECTIONS.map(direction =>
+      scope
+        .filter({ has: this.page.getByTestId(`optotype-${direction}`) })
+        .getByLabel(this.t(`screening:run.answer.${chooseAnswer(direction)}`), {
+          exact: true,
+        }),
+    ).reduce((union, locator) => union.or(locator));
   }
 
-  async answerCorrectly(answerCount: number): Promise<void> {
-    for (let index = 0; index < answerCount; index++) {
-      await this.tapAnswer(await this.readDirection());
+  /** Taps `tapCount` times. A slow analysis can leave some of those answers unscored. */
+  async answerCorrectly(tapCount: number): Promise<void> {
+    const button = this.getAnswerButton(
+      this.page.locator('body'),
+      chooseCorrectAnswer,
+    );
+    for (let index = 0; index < tapCount; index++) {
+      await button.click({ timeout: SYMBOL_TIMEOUT_MS });
     }
   }
 
@@ -93,21 +111,30 @@ export class ScreeningFlow {
     const missedSymbol = [3, 4, 5]
       .map(number => this.getProgress(failedLevel, number))
       .reduce((union, locator) => union.or(locator));
-    const stageEnd = this.page.getByRole('heading', {
-      name: this.t(
-        eye === 'R' ? 'screening:rest.title' : 'screening:finish.title',
+    const body = this.page.locator('body');
+    const button = this.getAnswerButton(
+      body.filter({ hasNot: missedSymbol }),
+      chooseCorrectAnswer,
+    ).or(
+      this.getAnswerButton(
+        body.filter({ has: missedSymbol }),
+        chooseWrongAnswer,
       ),
-    });
+    );
+    // The celebration gives way to Result after a few seconds, so a slow poll can miss it.
+    const stageEnd =
+      eye === 'R'
+        ? this.getButton(this.t('screening:rest.next'))
+        : this.page
+            .getByText(this.t('screening:finish.message'))
+            .or(this.page.getByTestId('acuity-R'))
+            .first();
     for (;;) {
       await this.symbol.or(stageEnd).waitFor({ timeout: SYMBOL_TIMEOUT_MS });
       if (await stageEnd.isVisible()) {
         return;
       }
-      const direction = await this.readDirection();
-      const wrongAnswer = direction === 'up' ? 'down' : 'up';
-      await this.tapAnswer(
-        (await missedSymbol.isVisible()) ? wrongAnswer : direction,
-      );
+      await button.click({ timeout: SYMBOL_TIMEOUT_MS });
     }
   }
 
