@@ -27,7 +27,7 @@ export const children = {
   form: {
     editTitle: 'Edit child',
     name: 'Name',
-    namePlaceholder: 'What you call your child',
+    namePlaceholder: 'Name or nickname',
     birthDate: 'Birth date',
     birthDatePlaceholder: 'Choose a date',
     birthDateHint: 'For ages 3 to 12. Results depend on age.',

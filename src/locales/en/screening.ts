@@ -46,7 +46,7 @@ export const screening = {
   },
   preparation: {
     practice: 'Practise pointing',
-    practiceFirst: 'Practise pointing first',
+    practiceFirst: 'Practise first',
     practiceDescription: 'A one-minute game with no score',
     distance: 'Measure 3 m with a tape',
     distanceDescription: 'For a more exact distance',
@@ -55,7 +55,7 @@ export const screening = {
     measured: 'Done',
     screenRequired: 'Measure the screen first',
     screenRequiredMessage:
-      'This phone doesn’t report its screen size, and the symbols must be exact. It takes a minute with a bank card or a ruler.',
+      'This phone doesn’t report its screen size. Measure it with a bank card or a ruler.',
     distanceRequired: 'Measure 3 m first',
     distanceRequiredMessage:
       'This camera can’t work out distance by itself. Measure 3 m once with a tape, and we’ll remember it for a year.',
@@ -208,7 +208,7 @@ export const screening = {
     waiting: {
       title: 'The result is waiting',
       message:
-        'The answers are saved on this phone. We’ll send them as soon as we can connect.',
+        'The answers are saved on this phone and will be sent automatically.',
     },
     refused: {
       title: 'This test couldn’t be scored',

@@ -57,7 +57,7 @@ export const screening: Translation<typeof english> = {
     measured: '완료',
     screenRequired: '먼저 화면 크기 맞추기',
     screenRequiredMessage:
-      '이 휴대폰은 화면 크기를 알려 주지 않는데, 시표 크기는 정확해야 해요. 카드나 자로 1분이면 맞출 수 있어요.',
+      '이 휴대폰은 화면 크기를 알려 주지 않아요. 카드나 자로 1분이면 맞출 수 있어요.',
     distanceRequired: '먼저 3 m 재기',
     distanceRequiredMessage:
       '이 카메라는 스스로 거리를 알 수 없어요. 줄자로 3 m를 한 번 재면 1년 동안 기억할게요.',

@@ -119,6 +119,31 @@ test('a retry after a timeout repeats the id', async () => {
   expect(secondRequest).toEqual(firstRequest);
 });
 
+test('a retry does not return to the id of a test that a later request abandoned', async () => {
+  await renderSetup();
+  api.onPost('/tests').timeout();
+  await submitSetup();
+
+  for (const name of ['Glasses on', 'No glasses']) {
+    fireEvent.press(screen.getByRole('tab', { name }));
+    pressButton('Try again');
+    await advanceTime(500);
+  }
+
+  const ids = getRequestBodies('post', '/tests').map(request => request.id);
+  expect(new Set(ids).size).toBe(3);
+});
+
+test('the glasses choice cannot change while the test is being created', async () => {
+  await renderSetup();
+  api.onPost('/tests').reply(() => new Promise(() => {}));
+  await submitSetup();
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Glasses on' }));
+
+  expect(screen.getByText('Testing without glasses')).toBeOnTheScreen();
+});
+
 test('a white pupil gets urgent advice before the test', async () => {
   await renderSetup();
 
@@ -132,7 +157,7 @@ test('practice is not offered first to a child who has been tested', async () =>
     child: buildChild({ latestCompletedTest: buildVisionTest() }),
   });
 
-  expect(screen.queryByText('Practise pointing first')).toBeNull();
+  expect(screen.queryByText('Practise first')).toBeNull();
 });
 
 describe('a test cannot start', () => {
