@@ -6,6 +6,7 @@ import { buildPage } from '../../test/factories/page';
 import { buildVisionTest } from '../../test/factories/visionTest';
 import { api, getRequestBodies } from '../../test/fakes/api';
 import { renderApp } from '../../test/renderApp';
+import { baseApi } from '../services/api/baseApi';
 
 test('opens the child of a tapped test reminder', async () => {
   const { device } = await renderApp({
@@ -64,4 +65,26 @@ test('loads the tests of each tested child without opening History', async () =>
       'child-1': [latestCompletedTest],
     }),
   );
+});
+
+test('reloads the tests after the birth date was corrected on another phone', async () => {
+  const latestCompletedTest = buildVisionTest();
+  const child = buildChild({ latestCompletedTest });
+  api
+    .onGet('/children/child-1/tests')
+    .reply(200, buildPage([latestCompletedTest]));
+  const { store } = await renderApp({ children: [child] });
+  const getCachedTests = () => store.getState().cache.testsByChildId['child-1'];
+  await waitFor(() => expect(getCachedTests()).toHaveLength(1));
+  const rescoredTest = buildVisionTest({ ageYears: 4 });
+  api.onGet('/children/child-1/tests').reply(200, buildPage([rescoredTest]));
+  api
+    .onGet('/children')
+    .reply(200, buildPage([{ ...child, birthDate: '2022-01-01' }]));
+
+  act(() => {
+    store.dispatch(baseApi.util.invalidateTags(['Child']));
+  });
+
+  await waitFor(() => expect(getCachedTests()).toEqual([rescoredTest]));
 });

@@ -9,8 +9,6 @@ export type CompletedTest = VisionTest & {
   outcome: Schemas['Outcome'];
 };
 
-export const EYES = ['R', 'L'] as const;
-
 export function isCompletedTest(
   test: VisionTest | null | undefined,
 ): test is CompletedTest {

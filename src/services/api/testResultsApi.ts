@@ -30,6 +30,7 @@ export const testResultsApi = baseApi.injectEndpoints({
     }),
     getTestResult: build.query<VisionTest, string>({
       query: testId => ({ url: `/tests/${testId}` }),
+      providesTags: ['VisionTest'],
     }),
     shareReport: build.mutation<null, ReportRequest>({
       queryFn: ({ testId, language, fileName }, api) =>

@@ -7,7 +7,7 @@ import {
 import type { Child } from '../../services/api/types';
 import type { RootState } from './store';
 
-/** Completed tests never change, so a list that holds the latest one is current. */
+/** The cache drops rescored tests, so a list that holds the latest one is current. */
 export function selectAreTestsCurrent(state: RootState, child: Child): boolean {
   const latestTestId = child.latestCompletedTest?.id;
   const tests = state.cache.testsByChildId[child.id] ?? [];

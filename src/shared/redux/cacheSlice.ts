@@ -43,8 +43,16 @@ function findChild(
   return state.children?.find(({ id }) => id === childId);
 }
 
+/** The server rescores a child's tests after a corrected birth date, so they are loaded again. */
+function dropRescoredTests(state: CacheState, child: Child): void {
+  if (findChild(state, child.id)?.birthDate !== child.birthDate) {
+    delete state.testsByChildId[child.id];
+  }
+}
+
 /** Also drops the tests of children who are no longer listed. */
 function storeChildren(state: CacheState, children: Child[]): void {
+  children.forEach(child => dropRescoredTests(state, child));
   state.children = children;
   for (const childId of Object.keys(state.testsByChildId)) {
     if (!findChild(state, childId)) {
@@ -54,6 +62,7 @@ function storeChildren(state: CacheState, children: Child[]): void {
 }
 
 function upsertChild(state: CacheState, { payload }: { payload: Child }): void {
+  dropRescoredTests(state, payload);
   const index = state.children?.findIndex(({ id }) => id === payload.id) ?? -1;
   if (index === -1) {
     state.children?.push(payload);

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
 import { layoutStyles } from '../../../components/common/layoutStyles';
+import { EYES } from '../../../domain/screening/procedure';
 import { formatAcuity } from '../../../locales/formats';
 import {
   type CompletedTest,
-  EYES,
   getAcuity,
 } from '../../../services/api/completedTest';
 import type { Schemas } from '../../../services/api/types';

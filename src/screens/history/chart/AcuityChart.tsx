@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { EyeLabel } from '../../../components/common/EyeLabel';
+import { EYES } from '../../../domain/screening/procedure';
 import {
   formatAcuity,
   formatDate,
@@ -14,7 +15,6 @@ import {
 } from '../../../locales/formats';
 import {
   type CompletedTest,
-  EYES,
   getAcuity,
 } from '../../../services/api/completedTest';
 import { createThemedStyles, useTheme } from '../../../styles/theme';

@@ -11,11 +11,10 @@ import {
   convertAcuityToLevel,
   getLowestExpectedAcuity,
 } from '../../../domain/acuityLevels';
-import { LEVEL_COUNT } from '../../../domain/screening/procedure';
+import { EYES, LEVEL_COUNT } from '../../../domain/screening/procedure';
 import { formatAcuity } from '../../../locales/formats';
 import {
   type CompletedTest,
-  EYES,
   getAcuity,
 } from '../../../services/api/completedTest';
 import type { Schemas } from '../../../services/api/types';
