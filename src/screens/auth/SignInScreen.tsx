@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -60,7 +60,7 @@ export function SignInScreen({
   const { colors } = useTheme();
   const [requestCode, request] = useRequestCodeMutation();
   const { control, handleSubmit, setValue, watch } = useForm<SignInFormValues>({
-    resolver: valibotResolver(signInSchema),
+    resolver: standardSchemaResolver(signInSchema),
     defaultValues: { mode: 'signIn', email: '', consents: NO_CONSENTS },
   });
   const mode = watch('mode');

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +47,7 @@ export function BookingFormScreen({
   const [bookAppointment, { error, isLoading, isSuccess, reset }] =
     useBookAppointmentMutation();
   const { control, formState, handleSubmit } = useForm({
-    resolver: valibotResolver(bookingFormSchema),
+    resolver: standardSchemaResolver(bookingFormSchema),
     defaultValues: { note: '', contactPhone: '', sharePhotos: false },
   });
   const hasFieldErrors = Object.keys(formState.errors).length > 0;

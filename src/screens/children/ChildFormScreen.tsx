@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +39,7 @@ export function ChildFormScreen({
   const [updateChild, update] = useUpdateChildMutation();
   const [deleteChild, deletion] = useDeleteChildMutation();
   const { control, formState, handleSubmit, setError } = useForm({
-    resolver: valibotResolver(childFormSchema),
+    resolver: standardSchemaResolver(childFormSchema),
     defaultValues: {
       name: child?.name ?? '',
       birthDate: child?.birthDate ?? '',

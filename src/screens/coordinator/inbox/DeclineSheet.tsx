@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +47,7 @@ export function DeclineSheet({
   const [transitionAppointment, { error, isLoading }] =
     useTransitionAppointmentMutation();
   const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(declineSchema),
+    resolver: standardSchemaResolver(declineSchema),
     defaultValues: { reason: '' },
   });
   const { field, fieldState } = useController({ control, name: 'reason' });

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,7 @@ export function AddSlotSheet({
   const [id] = useState(() => generateUuid());
   const [createSlot, { error, isLoading }] = useCreateSlotMutation();
   const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(createSlotSchema(date)),
+    resolver: standardSchemaResolver(createSlotSchema(date)),
     defaultValues: { time: '', durationMin: DEFAULT_DURATION_MIN },
   });
   const timeController = useController({ control, name: 'time' });

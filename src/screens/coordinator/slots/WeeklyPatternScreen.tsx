@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -74,7 +74,7 @@ export function WeeklyPatternScreen({
   const [createWeeklySlots, { data: result, error, isLoading }] =
     useCreateWeeklySlotsMutation();
   const { control, formState, handleSubmit } = useForm({
-    resolver: valibotResolver(weeklyPatternSchema),
+    resolver: standardSchemaResolver(weeklyPatternSchema),
     defaultValues: buildDefaultPattern(),
   });
   const values = useWatch({ control });
