@@ -42,13 +42,14 @@ test('Test Setup', async ({
 test('children outside the age range', async ({
   phone,
   seed,
+  language,
   t,
   flow,
   captureScreen,
 }) => {
   const guardian = await seed.createGuardian();
   const toddler = await seed.createChild(guardian, {
-    name: 'Doyun',
+    name: LONG_NAMES[language],
     ageYears: 2,
   });
   const teenager = await seed.createChild(guardian, { ageYears: 13 });

@@ -8,7 +8,7 @@ export const children: Translation<typeof english> = {
     appointments: '예약 내역',
     yourChildren: '우리 아이',
     emptyTitle: '아이를 추가하고 시작해 보세요',
-    emptyMessage: '밝은 방과 3미터 공간, 한쪽 눈을 가릴 것만 있으면 돼요.',
+    emptyMessage: '밝은 방과 3미터 공간,\n한쪽 눈을 가릴 것만 있으면 돼요.',
   },
   card: {
     ageWithGlasses: '{{age}} · 안경 착용',

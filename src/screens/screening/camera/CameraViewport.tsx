@@ -10,6 +10,7 @@ import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../components/common/AppText';
+import { Icon } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
 import { convertToPreviewBox } from '../../../domain/faceTracking';
 import type { Size } from '../../../domain/geometry';
@@ -66,7 +67,17 @@ export function CameraViewport({
       style={isVisible ? styles.visible : styles.hidden}
       onLayout={event => setSize(event.nativeEvent.layout)}
     >
-      {!hasFailed && cameraView}
+      {hasFailed ? (
+        <View style={styles.placeholder}>
+          <Icon
+            name="camera-off-outline"
+            size={64}
+            color={cameraColors.foreground}
+          />
+        </View>
+      ) : (
+        cameraView
+      )}
       {isVisible && box && (
         <View
           style={[
@@ -135,6 +146,12 @@ const styles = StyleSheet.create({
     backgroundColor: cameraColors.background,
   },
   hidden: { position: 'absolute', width: 1, height: 1, opacity: 0 },
+  placeholder: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   faceOutline: {
     position: 'absolute',
     borderWidth: 4,
