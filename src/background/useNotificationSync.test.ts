@@ -150,6 +150,14 @@ test('cancels everything on sign-out', async () => {
   await waitForScheduledIds(device, []);
 });
 
+test('dismisses delivered reminders on sign-out', async () => {
+  const { device, store } = await renderWithScheduledReminder();
+
+  await act(() => store.dispatch(signOut()));
+
+  expect(device.pushGateway.dismissDelivered).toHaveBeenCalledTimes(1);
+});
+
 test('keeps what is scheduled while the reminders cannot be loaded', async () => {
   const device = createFakeDevice();
   device.pushGateway.scheduled.set('reminder-1', {});

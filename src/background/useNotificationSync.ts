@@ -58,6 +58,7 @@ export function useNotificationSync(): void {
   const { pushGateway, crashReporter } = useDevice();
   const isForeground = useIsForeground();
   const expected = useExpectedNotifications();
+  const accessLevel = useAppSelector(selectAccessLevel);
   const lastRun = useRef(Promise.resolve());
 
   useEffect(() => {
@@ -66,6 +67,13 @@ export function useNotificationSync(): void {
       dispatch(readNotificationPermission());
     }
   }, [dispatch, isForeground]);
+
+  useEffect(() => {
+    // A delivered reminder names a child.
+    if (accessLevel === 'signedOut' || accessLevel === 'deletionPending') {
+      pushGateway.dismissDelivered().catch(crashReporter.recordError);
+    }
+  }, [accessLevel, pushGateway, crashReporter]);
 
   useEffect(() => {
     if (expected !== null) {

@@ -30,6 +30,7 @@ export function createFakePushGateway() {
       calls.push({ method: 'cancel', id });
       scheduled.delete(id);
     }),
+    dismissDelivered: jest.fn(async () => undefined),
     getPermission: jest.fn(
       async (): Promise<NotificationPermission> => 'granted',
     ),

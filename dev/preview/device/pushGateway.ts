@@ -28,6 +28,8 @@ export const pushGateway: PushGateway = {
   async cancel(id) {
     updatePreviewState({ notifications: getNotificationsExcept(id) });
   },
+  // The preview never delivers a notification.
+  async dismissDelivered() {},
   async getScheduledIds() {
     return getPreviewState().notifications.map(({ id }) => id);
   },

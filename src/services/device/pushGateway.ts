@@ -22,6 +22,8 @@ export interface PushGateway {
   /** Replaces any notification with the same `id`. */
   schedule(reminder: ReminderNotification): Promise<void>;
   cancel(id: string): Promise<void>;
+  /** Removes the notifications that the system has already shown. */
+  dismissDelivered(): Promise<void>;
   getPermission(): Promise<NotificationPermission>;
   getScheduledIds(): Promise<string[]>;
   /** Reports each tap, including the one that launched the app. Returns the unsubscribe function. */

@@ -90,6 +90,8 @@ export function createPushGateway(crashReporter: CrashReporter): PushGateway {
 
     cancel: id => notifee.cancelNotification(id),
 
+    dismissDelivered: () => notifee.cancelDisplayedNotifications(),
+
     async getPermission() {
       const { authorizationStatus } = await notifee.getNotificationSettings();
       if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) {
