@@ -142,7 +142,7 @@ test('a slot is added, refuses an overlap, and is removed', async ({
   await page.getByLabel('Start time').fill('0945');
   await getButton(page, 'Save slot').click();
   await expect(page.getByText('That overlaps another slot.')).toBeVisible();
-  await page.keyboard.press('Escape');
+  await getButton(page, 'Cancel').click();
 
   await getButton(page, 'Remove the 09:30 slot').click();
   await getButton(page, 'Remove slot').click();

@@ -23,7 +23,7 @@ export function AddSlotSheet({
   date,
   onClose,
 }: AddSlotSheetProps): ReactElement {
-  const { t } = useTranslation('coordinator');
+  const { t } = useTranslation(['coordinator', 'common']);
   // The id is fixed before the first request, so a retry is not refused as an overlap.
   const [id] = useState(() => generateUuid());
   const [createSlot, { error, isLoading }] = useCreateSlotMutation();
@@ -57,6 +57,11 @@ export function AddSlotSheet({
             label={t('slots.addConfirm')}
             isLoading={isLoading}
             onPress={submitForm}
+          />
+          <Button
+            label={t('common:cancel')}
+            variant="tinted"
+            onPress={onClose}
           />
         </>
       }
