@@ -46,6 +46,8 @@ export default defineConfig<PhoneOptions>({
   // Every test resets the one database.
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
+  // The report lists a test that passes only on its retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 20_000 },
