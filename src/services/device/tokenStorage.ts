@@ -4,6 +4,7 @@ export interface SessionTokens {
 }
 
 export interface TokenStorage {
+  /** Resolves with null when no entry exists or the entry is unreadable. */
   loadTokens(): Promise<SessionTokens | null>;
   saveTokens(tokens: SessionTokens): Promise<void>;
   clearTokens(): Promise<void>;

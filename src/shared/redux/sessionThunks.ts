@@ -24,15 +24,9 @@ export function endSession(): AppThunk {
 }
 
 export function restoreSession(): AppThunk {
-  return async (dispatch, _getState, { tokenStorage, device }) => {
-    try {
-      const tokens = await tokenStorage.loadTokens();
-      dispatch(tokens ? sessionStarted() : sessionEnded());
-    } catch (error) {
-      // The keychain entry cannot be decrypted, as after a restore to another phone.
-      device.crashReporter.recordError(error);
-      dispatch(sessionEnded());
-    }
+  return async (dispatch, _getState, { tokenStorage }) => {
+    const tokens = await tokenStorage.loadTokens();
+    dispatch(tokens ? sessionStarted() : sessionEnded());
   };
 }
 
