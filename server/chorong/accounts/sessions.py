@@ -54,7 +54,7 @@ def revoke_user_sessions(*, user: User) -> None:
 
 
 def close_session_sockets(*, session: Session) -> None:
-    publish_after_commit(get_session_group(session.id), {"type": "session.revoked"})
+    publish_after_commit([(get_session_group(session.id), {"type": "session.revoked"})])
 
 
 def _issue_tokens(session: Session) -> SessionTokens:

@@ -17,7 +17,7 @@ from chorong.accounts.serializers import (
 from chorong.accounts.sessions import refresh_session, revoke_session
 from chorong.accounts.sign_in import send_sign_in_code, verify_sign_in_code
 from chorong.common.permissions import IsGuardian
-from chorong.common.serializers import validate_input
+from chorong.common.serializers import serialize_output, validate_input
 from chorong.common.views import PublicView
 
 
@@ -57,7 +57,7 @@ class VerifyCodeView(SignInView):
         tokens = verify_sign_in_code(
             email=values["email"], code=values["code"], sign_up=values.get("sign_up")
         )
-        return Response(SessionTokensSerializer(tokens).data)
+        return Response(serialize_output(SessionTokensSerializer, tokens))
 
 
 class RefreshSessionView(PublicView):
@@ -69,7 +69,7 @@ class RefreshSessionView(PublicView):
     def post(self, request: Request) -> Response:
         """Issue new tokens. A 401 means that the session has ended."""
         tokens = refresh_session(**validate_input(RefreshSessionSerializer, request.data))
-        return Response(SessionTokensSerializer(tokens).data)
+        return Response(serialize_output(SessionTokensSerializer, tokens))
 
 
 class SignOutView(APIView):

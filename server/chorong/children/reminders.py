@@ -33,7 +33,7 @@ def reschedule_due_reminders(*, child: Child) -> None:
 def schedule_appointment_reminder(
     *, child_id: UUID, appointment_id: UUID, starts_at: datetime
 ) -> None:
-    cancel_appointment_reminder(appointment_id=appointment_id)
+    cancel_appointment_reminders(appointment_ids=[appointment_id])
     _create_future_reminder(
         child_id=child_id,
         kind=ReminderKind.APPOINTMENT_IN_24_HOURS,
@@ -42,8 +42,8 @@ def schedule_appointment_reminder(
     )
 
 
-def cancel_appointment_reminder(*, appointment_id: UUID) -> None:
-    Reminder.objects.filter(appointment_id=appointment_id).delete()
+def cancel_appointment_reminders(*, appointment_ids: list[UUID]) -> None:
+    Reminder.objects.filter(appointment_id__in=appointment_ids).delete()
 
 
 def _create_future_reminder(

@@ -1,9 +1,9 @@
 from drf_spectacular.utils import extend_schema, extend_schema_view
-from rest_framework.generics import ListAPIView
 
 from chorong.clinics.models import District
 from chorong.clinics.serializers import DistrictSerializer
 from chorong.common.pagination import MAX_PAGE_SIZE, Pagination
+from chorong.common.views import ListView
 
 
 class DistrictPagination(Pagination):
@@ -11,7 +11,7 @@ class DistrictPagination(Pagination):
 
 
 @extend_schema_view(get=extend_schema(operation_id="list_districts"))
-class DistrictListView(ListAPIView[District]):
+class DistrictListView(ListView[District]):
     """Every district of Korea, in one page."""
 
     queryset = District.objects.all()

@@ -2,7 +2,7 @@
 
 import asyncio
 import logging
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from typing import Any
 
 from asgiref.sync import async_to_sync
@@ -12,6 +12,9 @@ from django.db import transaction
 logger = logging.getLogger(__name__)
 
 PUBLISH_TIMEOUT_SECONDS = 1.0
+
+# A channel-layer group, and the message for its members.
+GroupMessage = tuple[str, dict[str, Any]]
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:
@@ -24,13 +27,14 @@ def run_after_commit(callback: Callable[[], object]) -> None:
     transaction.on_commit(run_callback)
 
 
-def publish_after_commit(group: str, message: dict[str, Any]) -> None:
-    run_after_commit(lambda: async_to_sync(_publish_message)(group, message))
+def publish_after_commit(messages: Sequence[GroupMessage]) -> None:
+    run_after_commit(lambda: async_to_sync(_publish_messages)(messages))
 
 
-async def _publish_message(group: str, message: dict[str, Any]) -> None:
+async def _publish_messages(messages: Sequence[GroupMessage]) -> None:
     channel_layer = get_channel_layer()
     assert channel_layer is not None
     # The channel layer has no socket timeout, so an unresponsive Redis would block the request.
     async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
-        await channel_layer.group_send(group, message)
+        for group, message in messages:
+            await channel_layer.group_send(group, message)

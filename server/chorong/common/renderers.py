@@ -2,8 +2,11 @@ from collections.abc import Mapping
 from functools import lru_cache
 from typing import Any
 
+import orjson
 from djangorestframework_camel_case.util import camelize
 from rest_framework.renderers import JSONRenderer
+
+CONTAINER_TYPES = (dict, list, tuple)
 
 
 class JsonRenderer(JSONRenderer):
@@ -19,13 +22,18 @@ class JsonRenderer(JSONRenderer):
         accepted_media_type: str | None = None,
         renderer_context: Mapping[str, Any] | None = None,
     ) -> bytes:
-        return bytes(super().render(_camelize_keys(data), accepted_media_type, renderer_context))
+        if data is None:
+            return b""
+        return orjson.dumps(_camelize_keys(data), default=self.encoder_class().default)
 
 
 def _camelize_keys(value: Any) -> Any:
     if isinstance(value, dict):
-        return {_camelize_key(key): _camelize_keys(item) for key, item in value.items()}
-    if isinstance(value, list | tuple):
+        return {
+            _camelize_key(key): _camelize_keys(item) if isinstance(item, CONTAINER_TYPES) else item
+            for key, item in value.items()
+        }
+    if isinstance(value, CONTAINER_TYPES):
         return [_camelize_keys(item) for item in value]
     return value
 

@@ -1,12 +1,19 @@
+from typing import Any, TypeVar
+
+from django.db.models import Model
 from django.http import HttpRequest, JsonResponse
 from drf_spectacular.utils import extend_schema, inline_serializer
 from rest_framework import serializers, status
+from rest_framework.generics import ListAPIView
 from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from chorong.common.errors import ErrorCode
+from chorong.common.serializers import serialize_output
+
+ModelT = TypeVar("ModelT", bound=Model)
 
 
 class PublicView(APIView):
@@ -18,6 +25,16 @@ class PublicView(APIView):
     def get_authenticate_header(self, request: Request) -> str:
         # Without this header, DRF turns every 401 into a 403.
         return "Bearer"
+
+
+class ListView(ListAPIView[ModelT]):
+    """A page of get_queryset(), represented with serialize_output()."""
+
+    def list(self, request: Request, *args: Any, **kwargs: Any) -> Response:
+        serializer_class = self.get_serializer_class()
+        page = self.paginate_queryset(self.get_queryset()) or []
+        rows = [serialize_output(serializer_class, row) for row in page]
+        return self.get_paginated_response(rows)
 
 
 class HealthView(PublicView):

@@ -3,7 +3,7 @@ from django.db import transaction
 from chorong.accounts.models import User
 from chorong.accounts.sessions import revoke_user_sessions
 from chorong.common.roles import Role
-from chorong.outbox.services import queue_mail
+from chorong.outbox.services import build_mail, queue_mails
 
 
 @transaction.atomic
@@ -13,7 +13,8 @@ def invite_coordinator(*, coordinator: User) -> None:
     coordinator.is_active = True
     coordinator.set_unusable_password()
     coordinator.save()
-    queue_mail(recipient=coordinator, template_prefix="console/invitation")
+    mail = build_mail(recipient=coordinator, template_prefix="console/invitation")
+    queue_mails([mail])
 
 
 @transaction.atomic

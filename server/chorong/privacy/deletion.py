@@ -10,7 +10,7 @@ from chorong.accounts.sessions import close_session_sockets, revoke_user_session
 from chorong.appointments.services.deletion import cancel_open_appointments, delete_appointments
 from chorong.children.models import Reminder
 from chorong.children.services import lock_child
-from chorong.outbox.services import queue_mail
+from chorong.outbox.services import build_mail, queue_mails
 from chorong.privacy.models import DeletionRequest, DeletionStatus
 from chorong.screenings.frames import delete_frames
 from chorong.screenings.models import EyeCheckFrame
@@ -59,5 +59,8 @@ def _delete_account(user: User) -> None:
         delete_child(guardian=user, child_id=child_id)
     revoke_user_sessions(user=user)
     SignInCode.objects.filter(email=user.email).delete()
-    queue_mail(recipient=user, template_prefix="privacy/account_deleted", outlives_account=True)
+    mail = build_mail(
+        recipient=user, template_prefix="privacy/account_deleted", outlives_account=True
+    )
+    queue_mails([mail])
     user.delete()

@@ -1,11 +1,11 @@
 """A copy of everything that is stored about a guardian and their children."""
 
 from base64 import b64encode
+from collections import defaultdict
+from collections.abc import Sequence
 from typing import Any
 
-from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import OuterRef, Prefetch
-from django.db.models.functions import JSONObject
+from django.db.models import Prefetch
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
@@ -13,6 +13,7 @@ from rest_framework import serializers
 from chorong.accounts.models import Consent, User
 from chorong.appointments.services.export import export_appointments
 from chorong.children.models import Reminder
+from chorong.common.serializers import serialize_output
 from chorong.profiles.serializers import ChildSerializer, ReminderSerializer, UserSerializer
 from chorong.profiles.services import get_children_with_latest_test
 from chorong.screenings.frames import read_frame_file
@@ -70,22 +71,26 @@ class AccountExportSerializer(serializers.Serializer[Any]):
 
 
 def export_account(*, guardian: User) -> dict[str, Any]:
-    # PostgreSQL builds the trials' JSON: a test has up to 100, and model instances are slow.
-    trial_rows = Trial.objects.filter(test=OuterRef("id")).values(
-        json=JSONObject(**{name: name for name in TrialSerializer.Meta.fields})
-    )
-    tests = (
-        get_guardian_tests(guardian)
-        .annotate(trial_rows=ArraySubquery(trial_rows.order_by("sequence_number")))
-        .prefetch_related(Prefetch("frames", EyeCheckFrame.objects.filter_available()))
-    )
+    frames = Prefetch("frames", EyeCheckFrame.objects.filter_available())
+    tests = list(get_guardian_tests(guardian).prefetch_related(frames).order_by("started_at"))
+    _attach_trial_rows(tests)
     account = {
         "exported_at": timezone.now(),
         "user": guardian,
         "consents": guardian.consents.order_by("kind"),
         "children": get_children_with_latest_test(guardian),
-        "tests": tests.order_by("started_at"),
+        "tests": tests,
         "reminders": Reminder.objects.filter(child__guardian=guardian).order_by("send_at"),
         "appointments": export_appointments(guardian=guardian),
     }
-    return AccountExportSerializer(account).data
+    return serialize_output(AccountExportSerializer, account)
+
+
+def _attach_trial_rows(tests: Sequence[Any]) -> None:
+    """Set `trial_rows` to dictionaries: a test has up to 100, and model instances are slow."""
+    rows_by_test_id = defaultdict(list)
+    trials = Trial.objects.filter(test__in=tests).order_by("sequence_number")
+    for row in trials.values(*TrialSerializer.Meta.fields):
+        rows_by_test_id[row["test_id"]].append(row)
+    for test in tests:
+        test.trial_rows = rows_by_test_id[test.id]

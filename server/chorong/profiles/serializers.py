@@ -14,6 +14,7 @@ from chorong.clinics.models import Clinic, District
 from chorong.clinics.serializers import DistrictSerializer
 from chorong.common.errors import FieldErrorCode
 from chorong.common.roles import APP_ROLES
+from chorong.common.serializers import serialize_output
 from chorong.privacy.models import DeletionStatus
 from chorong.screenings.serializers import VisionTestSerializer
 
@@ -101,7 +102,7 @@ class ChildSerializer(serializers.ModelSerializer[Child]):
     def get_latest_completed_test(self, child: Any) -> dict[str, Any] | None:
         # Prefetched by get_children_with_latest_test.
         tests = child.latest_completed_tests
-        return VisionTestSerializer(tests[0]).data if tests else None
+        return serialize_output(VisionTestSerializer, tests[0]) if tests else None
 
 
 class ChildUpdateSerializer(serializers.Serializer[Any]):

@@ -13,9 +13,8 @@ from chorong.screenings.models import VisionTest
 
 
 def get_children_with_latest_test(guardian: User) -> QuerySet[Child]:
-    latest_tests = Prefetch(
-        "tests", VisionTest.objects.filter_completed()[:1], to_attr="latest_completed_tests"
-    )
+    tests = VisionTest.objects.filter_completed().order_by("child_id", "-finished_at")
+    latest_tests = Prefetch("tests", tests.distinct("child_id"), to_attr="latest_completed_tests")
     return guardian.children.prefetch_related(latest_tests).order_by("created_at", "id")
 
 

@@ -6,7 +6,6 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import status
-from rest_framework.generics import ListAPIView
 from rest_framework.permissions import SAFE_METHODS, BasePermission, IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -18,7 +17,8 @@ from chorong.accounts.views import GuardianView
 from chorong.children.models import Child, Reminder
 from chorong.children.services import create_child
 from chorong.common.permissions import IsActiveAccount
-from chorong.common.serializers import validate_input
+from chorong.common.serializers import serialize_output, validate_input
+from chorong.common.views import ListView
 from chorong.privacy.deletion import delete_child
 from chorong.profiles.export import AccountExportSerializer, export_account
 from chorong.profiles.serializers import (
@@ -43,7 +43,7 @@ class UserView(APIView):
 
     @extend_schema(operation_id="get_user", responses=UserSerializer)
     def get(self, request: Request) -> Response:
-        return Response(UserSerializer(get_request_user(request)).data)
+        return Response(serialize_output(UserSerializer, get_request_user(request)))
 
     @extend_schema(
         operation_id="update_user", request=UserUpdateSerializer, responses=UserSerializer
@@ -53,7 +53,7 @@ class UserView(APIView):
         user = get_request_user(request)
         values = validate_input(UserUpdateSerializer, request.data, partial=True)
         update_user(user=user, fields=values)
-        return Response(UserSerializer(user).data)
+        return Response(serialize_output(UserSerializer, user))
 
 
 class ExportView(GuardianView):
@@ -66,11 +66,11 @@ def build_child_response(
     guardian: User, child_id: UUID, status_code: int = status.HTTP_200_OK
 ) -> Response:
     child = get_object_or_404(get_children_with_latest_test(guardian), id=child_id)
-    return Response(ChildSerializer(child).data, status=status_code)
+    return Response(serialize_output(ChildSerializer, child), status=status_code)
 
 
 @extend_schema_view(get=extend_schema(operation_id="list_children"))
-class ChildListView(GuardianView, ListAPIView[Child]):
+class ChildListView(GuardianView, ListView[Child]):
     serializer_class = ChildSerializer
 
     def get_queryset(self) -> QuerySet[Child]:
@@ -114,7 +114,7 @@ class ChildView(GuardianView):
 
 
 @extend_schema_view(get=extend_schema(operation_id="list_reminders"))
-class ReminderListView(GuardianView, ListAPIView[Reminder]):
+class ReminderListView(GuardianView, ListView[Reminder]):
     """List the guardian's future reminders, soonest first."""
 
     serializer_class = ReminderSerializer

@@ -7,12 +7,12 @@ from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import status
-from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from chorong.accounts.views import GuardianView
-from chorong.common.serializers import validate_input
+from chorong.common.serializers import serialize_output, validate_input
+from chorong.common.views import ListView
 from chorong.screenings import services
 from chorong.screenings.analyzer_pool import analyze_jpeg
 from chorong.screenings.completion import complete_test
@@ -35,7 +35,7 @@ from chorong.screenings.trials import record_trials
 
 
 @extend_schema_view(get=extend_schema(operation_id="list_child_tests"))
-class ChildTestListView(GuardianView, ListAPIView[VisionTest]):
+class ChildTestListView(GuardianView, ListView[VisionTest]):
     """List the child's completed tests, newest first."""
 
     serializer_class = VisionTestSerializer
@@ -59,14 +59,16 @@ class StartTestView(GuardianView):
         test = services.start_test(
             guardian=self.guardian, test_id=test_id, child_id=child_id, fields=values
         )
-        return Response(VisionTestSerializer(test).data, status=status.HTTP_201_CREATED)
+        return Response(
+            serialize_output(VisionTestSerializer, test), status=status.HTTP_201_CREATED
+        )
 
 
 class VisionTestView(GuardianView):
     @extend_schema(operation_id="get_test", responses=VisionTestSerializer)
     def get(self, request: Request, pk: UUID) -> Response:
         test = get_object_or_404(services.get_guardian_tests(self.guardian), id=pk)
-        return Response(VisionTestSerializer(test).data)
+        return Response(serialize_output(VisionTestSerializer, test))
 
 
 class RecordTrialsView(GuardianView):
@@ -88,7 +90,7 @@ class CompleteTestView(GuardianView):
         A test that the server abandoned can receive trials and be completed for 30 days.
         """
         test = complete_test(guardian=self.guardian, test_id=pk)
-        return Response(VisionTestSerializer(test).data)
+        return Response(serialize_output(VisionTestSerializer, test))
 
 
 class AbandonTestView(GuardianView):
@@ -96,7 +98,7 @@ class AbandonTestView(GuardianView):
     def post(self, request: Request, pk: UUID) -> Response:
         """Abandon the test. Idempotent; a completed test is returned unchanged."""
         test = services.abandon_test(guardian=self.guardian, test_id=pk)
-        return Response(VisionTestSerializer(test).data)
+        return Response(serialize_output(VisionTestSerializer, test))
 
 
 class FrameUploadView(GuardianView):
@@ -106,7 +108,7 @@ class FrameUploadView(GuardianView):
 def analyze_uploaded_frame(request: Request) -> Response:
     values = validate_input(AnalyzeFrameSerializer, request.data)
     analysis = analyze_jpeg(jpeg=values["frame"], focal_length_px=values.get("focal_length_px"))
-    return Response(FrameAnalysisSerializer(analysis).data)
+    return Response(serialize_output(FrameAnalysisSerializer, analysis))
 
 
 class AnalyzeTestFrameView(FrameUploadView):
@@ -156,7 +158,9 @@ class StoreFrameView(FrameUploadView):
             eye=values["eye"],
             captured_at=values["captured_at"],
         )
-        return Response(EyeCheckFrameSerializer(frame).data, status=status.HTTP_201_CREATED)
+        return Response(
+            serialize_output(EyeCheckFrameSerializer, frame), status=status.HTTP_201_CREATED
+        )
 
 
 class ReportView(GuardianView):

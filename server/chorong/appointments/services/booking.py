@@ -16,7 +16,7 @@ from chorong.appointments.models import (
     RESPONSE_TIMEOUT,
     Appointment,
 )
-from chorong.appointments.notifications import notify_status_change
+from chorong.appointments.notifications import notify_status_changes
 from chorong.appointments.services.slots import take_slot
 from chorong.children.models import Child
 from chorong.children.services import lock_child
@@ -65,7 +65,7 @@ def book_appointment(
         contact_phone=contact_phone,
         share_photos=share_photos,
     )
-    notify_status_change(appointment, is_clinic_action=False)
+    notify_status_changes([appointment], is_clinic_action=False)
     return appointment
 
 

@@ -4,8 +4,8 @@ from uuid import UUID
 from django.db import transaction
 
 from chorong.appointments.models import OPEN_STATUSES, AppointmentStatus, ClosureReason
-from chorong.appointments.services.slots import release_slot
-from chorong.appointments.services.transitions import close_appointment, lock_appointments
+from chorong.appointments.services.slots import release_slots
+from chorong.appointments.services.transitions import close_appointments, lock_appointments
 from chorong.children.models import Child
 
 
@@ -19,13 +19,13 @@ def cancel_open_appointments(*, child_ids: Iterable[UUID]) -> None:
     children = list(
         Child.objects.select_for_update(no_key=True).filter(id__in=child_ids).order_by("id")
     )
-    for appointment in lock_appointments().filter(child__in=children, status__in=OPEN_STATUSES):
-        close_appointment(appointment, ClosureReason.DATA_DELETED)
+    appointments = lock_appointments().filter(child__in=children, status__in=OPEN_STATUSES)
+    if open_appointments := list(appointments):
+        close_appointments(open_appointments, ClosureReason.DATA_DELETED)
 
 
 def delete_appointments(*, child: Child) -> None:
     """Delete the child's appointments, and leave no slot taken without a holder."""
     cancel_open_appointments(child_ids=[child.id])
-    for appointment in child.appointments.filter(status=AppointmentStatus.COMPLETED):
-        release_slot(appointment)
+    release_slots(child.appointments.filter(status=AppointmentStatus.COMPLETED))
     child.appointments.all().delete()

@@ -10,8 +10,8 @@ from chorong.appointments.models import (
     AppointmentStatus,
     ClosureReason,
 )
-from chorong.appointments.notifications import notify_status_change
-from chorong.appointments.services.transitions import close_appointment, lock_appointments
+from chorong.appointments.notifications import notify_status_changes
+from chorong.appointments.services.transitions import close_appointments, lock_appointments
 
 
 def expire_unanswered_appointments() -> None:
@@ -29,15 +29,16 @@ def complete_finished_appointments() -> None:
 
 def _expire_appointment(appointment: Appointment) -> None:
     is_request = appointment.status == AppointmentStatus.REQUESTED
-    close_appointment(
-        appointment, ClosureReason.REQUEST_EXPIRED if is_request else ClosureReason.PROPOSAL_EXPIRED
+    close_appointments(
+        [appointment],
+        ClosureReason.REQUEST_EXPIRED if is_request else ClosureReason.PROPOSAL_EXPIRED,
     )
 
 
 def _complete_appointment(appointment: Appointment) -> None:
     appointment.status = AppointmentStatus.COMPLETED
     appointment.save()
-    notify_status_change(appointment, is_clinic_action=True)
+    notify_status_changes([appointment], is_clinic_action=True)
 
 
 def _process_each(condition: Q, process: Callable[[Appointment], None]) -> None:

@@ -31,14 +31,14 @@ def take_slot(candidates: SlotQuerySet, slot_id: UUID) -> Slot:
         )
     slot.taken = True
     slot.save(update_fields=["taken"])
-    publish_slots_changed(clinic_id=slot.clinic_id)
+    publish_slots_changed(clinic_ids=[slot.clinic_id])
     return slot
 
 
-def release_slot(appointment: Appointment) -> None:
-    assert appointment.slot_id is not None  # A taken slot cannot be deleted.
-    Slot.objects.filter(id=appointment.slot_id).update(taken=False)
-    publish_slots_changed(clinic_id=appointment.clinic_id)
+def release_slots(appointments: Collection[Appointment]) -> None:
+    slot_ids = [appointment.slot_id for appointment in appointments if appointment.slot_id]
+    Slot.objects.filter(id__in=slot_ids).update(taken=False)
+    publish_slots_changed(clinic_ids={appointment.clinic_id for appointment in appointments})
 
 
 @transaction.atomic
@@ -65,7 +65,7 @@ def delete_slot(*, clinic_id: UUID, slot_id: UUID) -> None:
     if slot.taken:
         raise ConflictError(ErrorCode.SLOT_TAKEN, f"Slot {slot_id} is held by an appointment.")
     slot.delete()
-    publish_slots_changed(clinic_id=clinic_id)
+    publish_slots_changed(clinic_ids=[clinic_id])
 
 
 @dataclass(frozen=True)
@@ -122,4 +122,4 @@ def _insert_slots(clinic_id: UUID, slots: list[Slot]) -> None:
     # Concurrent inserts under an exclusion constraint can deadlock; the lock serializes them.
     Clinic.objects.select_for_update(no_key=True).get(id=clinic_id)
     Slot.objects.bulk_create(slots, ignore_conflicts=True)
-    publish_slots_changed(clinic_id=clinic_id)
+    publish_slots_changed(clinic_ids=[clinic_id])

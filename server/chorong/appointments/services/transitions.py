@@ -3,7 +3,7 @@
 Callers check that the appointment is visible to the acting user.
 """
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from django.db import transaction
@@ -17,10 +17,10 @@ from chorong.appointments.models import (
     AppointmentStatus,
     ClosureReason,
 )
-from chorong.appointments.notifications import notify_status_change
+from chorong.appointments.notifications import notify_status_changes
 from chorong.appointments.services.booking import compute_response_deadline
-from chorong.appointments.services.slots import release_slot, take_slot
-from chorong.children.reminders import cancel_appointment_reminder, schedule_appointment_reminder
+from chorong.appointments.services.slots import release_slots, take_slot
+from chorong.children.reminders import cancel_appointment_reminders, schedule_appointment_reminder
 from chorong.clinics.models import Slot
 from chorong.common.errors import ConflictError, ErrorCode
 
@@ -41,21 +41,20 @@ def confirm_request(*, appointment_id: UUID) -> None:
 def propose_time(*, appointment_id: UUID, slot_id: UUID) -> None:
     appointment = _lock_in_status(appointment_id, [AppointmentStatus.REQUESTED])
     slot = take_slot(Slot.objects.filter(clinic_id=appointment.clinic_id), slot_id)
-    release_slot(appointment)
+    release_slots([appointment])
     appointment.status = AppointmentStatus.PROPOSED
     appointment.slot = slot
     appointment.starts_at = appointment.proposed_starts_at = slot.starts_at
     appointment.ends_at = slot.ends_at
     appointment.response_deadline = compute_response_deadline(slot)
     appointment.save()
-    notify_status_change(appointment, is_clinic_action=True)
+    notify_status_changes([appointment], is_clinic_action=True)
 
 
 @transaction.atomic
 def decline_appointment(*, appointment_id: UUID, reason: str) -> None:
     appointment = _lock_in_status(appointment_id, OPEN_STATUSES)
-    appointment.decline_reason = reason
-    close_appointment(appointment, ClosureReason.CLINIC_DECLINED)
+    close_appointments([appointment], ClosureReason.CLINIC_DECLINED, decline_reason=reason)
 
 
 @transaction.atomic
@@ -67,7 +66,7 @@ def accept_proposal(*, appointment_id: UUID) -> None:
 @transaction.atomic
 def reject_proposal(*, appointment_id: UUID) -> None:
     appointment = _lock_in_status(appointment_id, [AppointmentStatus.PROPOSED])
-    close_appointment(appointment, ClosureReason.PROPOSAL_REJECTED)
+    close_appointments([appointment], ClosureReason.PROPOSAL_REJECTED)
 
 
 @transaction.atomic
@@ -78,26 +77,34 @@ def cancel_appointment(*, appointment_id: UUID) -> None:
             ErrorCode.CANCELLATION_DEADLINE_PASSED,
             f"Cancellation was possible until {appointment.cancellation_deadline.isoformat()}.",
         )
-    close_appointment(appointment, ClosureReason.GUARDIAN_CANCELLED)
+    close_appointments([appointment], ClosureReason.GUARDIAN_CANCELLED)
 
 
-def close_appointment(appointment: Appointment, reason: ClosureReason) -> None:
-    """Decline or cancel an open appointment that the caller has locked, and free its slot."""
+def close_appointments(
+    appointments: Sequence[Appointment], reason: ClosureReason, decline_reason: str | None = None
+) -> None:
+    """Decline or cancel open appointments that the caller has locked, and free their slots."""
     is_cancellation = reason in CANCELLATION_REASONS
-    appointment.status = (
-        AppointmentStatus.CANCELLED if is_cancellation else AppointmentStatus.DECLINED
+    status = AppointmentStatus.CANCELLED if is_cancellation else AppointmentStatus.DECLINED
+    appointment_ids = [appointment.id for appointment in appointments]
+    Appointment.objects.filter(id__in=appointment_ids).update(
+        status=status,
+        closure_reason=reason,
+        decline_reason=decline_reason,
+        response_deadline=None,
+        updated_at=timezone.now(),
     )
-    appointment.closure_reason = reason
-    appointment.response_deadline = None
-    appointment.save()
-    release_slot(appointment)
-    cancel_appointment_reminder(appointment_id=appointment.id)
-    notify_status_change(appointment, is_clinic_action=reason == ClosureReason.CLINIC_DECLINED)
+    for appointment in appointments:
+        appointment.status, appointment.closure_reason = status, reason
+    release_slots(appointments)
+    cancel_appointment_reminders(appointment_ids=appointment_ids)
+    notify_status_changes(appointments, is_clinic_action=reason == ClosureReason.CLINIC_DECLINED)
 
 
 def lock_appointments() -> QuerySet[Appointment]:
-    """Return a queryset that locks the appointments it reads, and not their joined children."""
-    return Appointment.objects.select_for_update(of=("self",), no_key=True).select_related("child")
+    """Return a queryset that locks the appointments it reads, and not their joined rows."""
+    appointments = Appointment.objects.select_related("child__guardian")
+    return appointments.select_for_update(of=("self",), no_key=True)
 
 
 def _set_confirmed(appointment: Appointment, *, is_clinic_action: bool) -> None:
@@ -109,7 +116,7 @@ def _set_confirmed(appointment: Appointment, *, is_clinic_action: bool) -> None:
         appointment_id=appointment.id,
         starts_at=appointment.starts_at,
     )
-    notify_status_change(appointment, is_clinic_action=is_clinic_action)
+    notify_status_changes([appointment], is_clinic_action=is_clinic_action)
 
 
 def _lock_in_status(appointment_id: UUID, allowed_statuses: Collection[str]) -> Appointment:

@@ -6,9 +6,10 @@ from redis import RedisError
 
 from chorong.accounts.models import Language
 from chorong.accounts.tests.factories import CoordinatorFactory, GuardianFactory
-from chorong.appointments.notifications import queue_status_mail
+from chorong.appointments.notifications import build_status_mail
 from chorong.appointments.tests.helpers import is_taken, post_booking, post_transition
 from chorong.clinics.tests.factories import SlotFactory
+from chorong.outbox.services import queue_mails
 from chorong.outbox.tasks import send_queued_mail
 
 # Notifications follow a commit, which only a transactional test has.
@@ -70,12 +71,25 @@ def test_deleting_a_child_tells_the_clinic(
     assert message.subject == "An appointment was cancelled"
 
 
+def test_account_deletion_tells_each_clinic_of_its_own_appointment_only(
+    guardian, guardian_client, create_appointment, coordinator, mailoutbox
+):
+    other_coordinator = CoordinatorFactory()
+    create_appointment()
+    create_appointment(clinic=other_coordinator.clinic)
+
+    guardian_client.post("/me/deletion")
+
+    expected = [guardian.email, guardian.email, coordinator.email, other_coordinator.email]
+    assert get_recipients(mailoutbox) == sorted(expected)
+
+
 @pytest.mark.parametrize("language", Language.values)
 def test_each_change_has_its_own_subject_and_message(mailoutbox, language):
     guardian = GuardianFactory(language=language)
 
     for change in GUARDIAN_CHANGES:
-        queue_status_mail(recipient=guardian, change=change, starts_at=STARTS_AT)
+        queue_mails([build_status_mail(recipient=guardian, change=change, starts_at=STARTS_AT)])
 
     assert len({message.subject for message in mailoutbox}) == len(GUARDIAN_CHANGES)
     assert len({message.body for message in mailoutbox}) == len(GUARDIAN_CHANGES)
@@ -86,7 +100,7 @@ def test_each_change_has_its_own_subject_and_message(mailoutbox, language):
 def test_mail_gives_the_time_in_korea(mailoutbox, create_user, language):
     recipient = create_user(language=language)
 
-    queue_status_mail(recipient=recipient, change="requested", starts_at=STARTS_AT)
+    queue_mails([build_status_mail(recipient=recipient, change="requested", starts_at=STARTS_AT)])
 
     assert "2030-01-11 14:30" in mailoutbox[0].body
 

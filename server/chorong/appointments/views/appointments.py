@@ -5,7 +5,6 @@ from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import status
-from rest_framework.generics import ListAPIView
 from rest_framework.permissions import BasePermission
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -32,7 +31,8 @@ from chorong.appointments.services.access_log import log_coordinator_access
 from chorong.appointments.services.booking import book_appointment
 from chorong.appointments.views.base import CardPagination
 from chorong.common.permissions import IsActiveAccount, IsCoordinator, IsGuardian
-from chorong.common.serializers import validate_input
+from chorong.common.serializers import serialize_output, validate_input
+from chorong.common.views import ListView
 
 
 def build_appointment_response(
@@ -44,13 +44,13 @@ def build_appointment_response(
     log_coordinator_access(
         user=user, appointments=[appointment], resource=AccessedResource.APPOINTMENT
     )
-    return Response(AppointmentSerializer(appointment).data, status=status_code)
+    return Response(serialize_output(AppointmentSerializer, appointment), status=status_code)
 
 
 @extend_schema_view(
     get=extend_schema(operation_id="list_appointments", parameters=[AppointmentQuerySerializer])
 )
-class AppointmentListView(ListAPIView[Appointment]):
+class AppointmentListView(ListView[Appointment]):
     """A guardian's own appointments, or those of a coordinator's clinic."""
 
     serializer_class = AppointmentSerializer

@@ -4,7 +4,7 @@ from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema, extend_schema_view
-from rest_framework.generics import ListAPIView, RetrieveAPIView
+from rest_framework.generics import RetrieveAPIView
 
 from chorong.accounts.authentication import get_request_user
 from chorong.accounts.views import GuardianView
@@ -19,12 +19,13 @@ from chorong.appointments.views.base import CardPagination
 from chorong.clinics.models import Clinic, Slot
 from chorong.clinics.serializers import ClinicSerializer, SlotSerializer
 from chorong.common.serializers import validate_input
+from chorong.common.views import ListView
 
 
 @extend_schema_view(
     get=extend_schema(operation_id="list_clinics", parameters=[ClinicQuerySerializer])
 )
-class ClinicListView(GuardianView, ListAPIView[Clinic]):
+class ClinicListView(GuardianView, ListView[Clinic]):
     """Active eye clinics, nearest to the guardian's district first.
 
     403 `region_not_supported` outside Korea; 409 `district_required` with no district.
@@ -58,7 +59,7 @@ class ClinicDetailView(RetrieveAPIView[Clinic]):
 @extend_schema_view(
     get=extend_schema(operation_id="list_free_slots", parameters=[SlotQuerySerializer])
 )
-class FreeSlotListView(ListAPIView[Slot]):
+class FreeSlotListView(ListView[Slot]):
     """The slots that can be booked or proposed, soonest first: free and at least 3 h away."""
 
     serializer_class = SlotSerializer

@@ -5,7 +5,6 @@ from django.http import HttpResponseBase
 from django.shortcuts import get_object_or_404
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema, extend_schema_view
-from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
 from rest_framework.views import APIView
 
@@ -14,12 +13,13 @@ from chorong.appointments.models import AccessedResource
 from chorong.appointments.selectors import get_shared_photos, get_visible_appointments
 from chorong.appointments.serializers.appointments import SharedPhotoSerializer
 from chorong.appointments.services.access_log import log_coordinator_access
+from chorong.common.views import ListView
 from chorong.screenings.frames import build_frame_response
 from chorong.screenings.models import EyeCheckFrame
 
 
 @extend_schema_view(get=extend_schema(operation_id="list_shared_photos"))
-class SharedPhotoListView(ListAPIView[EyeCheckFrame]):
+class SharedPhotoListView(ListView[EyeCheckFrame]):
     """The eye-check photos shared with the clinic.
 
     Empty when the guardian shared none, they have expired, or the appointment was declined or

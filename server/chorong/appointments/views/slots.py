@@ -4,7 +4,6 @@ from uuid import UUID
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import status
-from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -25,7 +24,8 @@ from chorong.appointments.views.base import get_request_clinic_id
 from chorong.clinics.models import Slot
 from chorong.clinics.serializers import SlotSerializer
 from chorong.common.permissions import IsCoordinator
-from chorong.common.serializers import validate_input
+from chorong.common.serializers import serialize_output, validate_input
+from chorong.common.views import ListView
 
 
 class CoordinatorView(APIView):
@@ -33,7 +33,7 @@ class CoordinatorView(APIView):
 
 
 @extend_schema_view(get=extend_schema(operation_id="list_slots", parameters=[SlotQuerySerializer]))
-class SlotListView(CoordinatorView, ListAPIView[Slot]):
+class SlotListView(CoordinatorView, ListView[Slot]):
     """The clinic's free and taken slots, soonest first."""
 
     serializer_class = ScheduleSlotSerializer
@@ -49,7 +49,7 @@ class SlotListView(CoordinatorView, ListAPIView[Slot]):
         """Add one slot. 409 `slot_overlap` when it overlaps another."""
         values = validate_input(NewSlotSerializer, request.data)
         slot = create_slot(clinic_id=get_request_clinic_id(request), **values)
-        return Response(SlotSerializer(slot).data, status=status.HTTP_201_CREATED)
+        return Response(serialize_output(SlotSerializer, slot), status=status.HTTP_201_CREATED)
 
 
 class SlotDetailView(CoordinatorView):
@@ -63,7 +63,7 @@ class SlotDetailView(CoordinatorView):
 @extend_schema_view(
     get=extend_schema(operation_id="list_slot_days", parameters=[DateRangeSerializer])
 )
-class SlotDayListView(CoordinatorView, ListAPIView[Any]):
+class SlotDayListView(CoordinatorView, ListView[Any]):
     """Slot counts of each day in Asia/Seoul that has a slot."""
 
     serializer_class = SlotDaySerializer
@@ -83,7 +83,9 @@ class WeeklyPatternView(CoordinatorView):
         """Add the slots of a weekly pattern. A retry adds none twice."""
         values = validate_input(WeeklyPatternSerializer, request.data)
         result = create_weekly_slots(clinic_id=get_request_clinic_id(request), **values)
-        return Response(WeeklyPatternResultSerializer(result).data, status=status.HTTP_201_CREATED)
+        return Response(
+            serialize_output(WeeklyPatternResultSerializer, result), status=status.HTTP_201_CREATED
+        )
 
 
 class CoordinatorStatisticsView(CoordinatorView):
@@ -92,4 +94,4 @@ class CoordinatorStatisticsView(CoordinatorView):
     )
     def get(self, request: Request) -> Response:
         statistics = schedule.get_coordinator_statistics(get_request_clinic_id(request))
-        return Response(CoordinatorStatisticsSerializer(statistics).data)
+        return Response(serialize_output(CoordinatorStatisticsSerializer, statistics))

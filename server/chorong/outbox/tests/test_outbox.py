@@ -9,16 +9,17 @@ from django.utils import timezone
 from chorong.accounts.tests.factories import GuardianFactory
 from chorong.common.tests.helpers import run_concurrently
 from chorong.outbox.models import QueuedMail
-from chorong.outbox.services import queue_mail
+from chorong.outbox.services import build_mail, queue_mails
 from chorong.outbox.tasks import send_queued_mail
 
 
 def queue_notice(recipient, change="confirmed"):
-    queue_mail(
+    mail = build_mail(
         recipient=recipient,
         template_prefix="appointments/email/guardian",
         context={"change": change},
     )
+    queue_mails([mail])
 
 
 def run_with_error(error):

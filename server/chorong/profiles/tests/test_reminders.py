@@ -6,7 +6,7 @@ from uuid import uuid4
 import pytest
 
 from chorong.accounts.tests.factories import GuardianFactory
-from chorong.children.reminders import cancel_appointment_reminder, schedule_appointment_reminder
+from chorong.children.reminders import cancel_appointment_reminders, schedule_appointment_reminder
 from chorong.children.tests.factories import ChildFactory
 from chorong.common.tests.helpers import count_queries
 from chorong.screenings.tests.factories import run_screening
@@ -150,7 +150,7 @@ def test_appointment_within_24_hours_has_no_reminder(child):
 
 
 def test_cancelled_appointment_has_no_reminder(child):
-    cancel_appointment_reminder(appointment_id=schedule_appointment(child, timedelta(days=3)))
+    cancel_appointment_reminders(appointment_ids=[schedule_appointment(child, timedelta(days=3))])
 
     assert not child.reminders.exists()
 

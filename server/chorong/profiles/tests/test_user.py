@@ -65,6 +65,17 @@ def test_export_holds_the_familys_data(guardian, guardian_client, child):
     assert [body["id"] for body in export["appointments"]] == [str(appointment.id)]
 
 
+def test_export_lists_each_trial_under_its_own_test(guardian_client, child):
+    first, second = run_screening(child, 0.1, 0.1), run_screening(child, 0.2, 0.2)
+
+    tests = guardian_client.get("/me/export").json()["tests"]
+
+    assert [[trial["testId"] for trial in test["trials"]] for test in tests] == [
+        [str(first.id)] * 20,
+        [str(second.id)] * 30,
+    ]
+
+
 def test_export_holds_nothing_of_other_families(guardian_client):
     AppointmentFactory()
 
