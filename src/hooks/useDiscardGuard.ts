@@ -11,13 +11,21 @@ export interface DiscardGuard {
   cancelDiscard(): void;
 }
 
-/** Holds any navigation that removes the screen while `isDirty`, until the user confirms it. */
-export function useDiscardGuard(isDirty: boolean): DiscardGuard {
+/**
+ * Holds any navigation that removes the screen while `isDirty`, until the user confirms it.
+ * While `isSubmitting` as well, it is ignored: the input may already have been saved.
+ */
+export function useDiscardGuard(
+  isDirty: boolean,
+  isSubmitting: boolean,
+): DiscardGuard {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(
     null,
   );
-  usePreventRemove(isDirty, ({ data }) => setPendingAction(data.action));
+  usePreventRemove(isDirty, ({ data }) =>
+    setPendingAction(isSubmitting ? null : data.action),
+  );
 
   return {
     isConfirming: pendingAction !== null,

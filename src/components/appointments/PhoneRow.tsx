@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useDevice } from '../../services/device/DeviceContext';
+import { useDialer } from '../../hooks/useDialer';
 import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
@@ -13,12 +13,12 @@ import { Touchable } from '../common/Touchable';
 /** A detail row that dials its number. */
 export function PhoneRow({ phone }: { phone: string }): ReactElement {
   const { t } = useTranslation('booking');
-  const { system } = useDevice();
+  const dialPhoneNumber = useDialer();
   const { colors } = useTheme();
   return (
     <Touchable
       aria-label={t('callNumber', { phone })}
-      onPress={() => system.dialPhoneNumber(phone)}
+      onPress={() => dialPhoneNumber(phone)}
       style={styles.row}
     >
       <Icon name="phone-outline" size={20} />

@@ -4,10 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { ConfirmationSheet } from './ConfirmationSheet';
 
+interface DiscardSheetProps {
+  isDirty: boolean;
+  isSubmitting: boolean;
+}
+
 /** Asks before the user leaves a form with unsaved input. */
-export function DiscardSheet({ isDirty }: { isDirty: boolean }): ReactElement {
+export function DiscardSheet({
+  isDirty,
+  isSubmitting,
+}: DiscardSheetProps): ReactElement {
   const { t } = useTranslation();
-  const guard = useDiscardGuard(isDirty);
+  const guard = useDiscardGuard(isDirty, isSubmitting);
   return (
     <ConfirmationSheet
       isDestructive

@@ -1,6 +1,8 @@
 export const booking = {
   call: 'Call {{name}}',
   callNumber: 'Call {{phone}}',
+  cannotCallTitle: 'This device can’t make calls',
+  cannotCallMessage: 'Dial {{phone}} on a phone.',
   findAnotherClinic: 'Find another clinic',
   requestTime: 'Request {{time}}',
   selectTime: 'Choose a time',

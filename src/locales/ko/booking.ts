@@ -4,6 +4,8 @@ import type { Translation } from '../translation';
 export const booking: Translation<typeof english> = {
   call: '{{name}}에 전화하기',
   callNumber: '{{phone}} 전화하기',
+  cannotCallTitle: '이 기기에서는 전화를 걸 수 없어요',
+  cannotCallMessage: '전화기로 {{phone}}번에 걸어 주세요.',
   findAnotherClinic: '다른 안과 찾기',
   requestTime: '{{time}} 예약 요청',
   selectTime: '시간을 골라 주세요',

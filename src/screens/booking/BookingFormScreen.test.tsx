@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import moment from 'moment';
 
 import {
@@ -154,6 +154,18 @@ test('a retry after a timeout repeats the appointment id', async () => {
 
   const [firstRequest, retry] = await submitSuccessfully('Try again');
   expect(retry).toEqual(firstRequest);
+});
+
+test('does not offer to discard a request that is being sent', async () => {
+  api.onPost('/appointments').reply(() => new Promise(() => {}));
+  await openForm();
+  fireEvent.changeText(screen.getByLabelText(NOTE_LABEL), 'She squints.');
+  fireEvent.press(screen.getByText(SUBMIT_LABEL));
+  await waitFor(() => expect(api.history.post).toHaveLength(1));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(screen.queryByText('Discard what you entered?')).toBeNull();
 });
 
 test('cannot be sent while offline', async () => {

@@ -167,7 +167,10 @@ export function BookingFormScreen({
           onDismiss={reset}
         />
       )}
-      <DiscardSheet isDirty={formState.isDirty && !isSuccess} />
+      <DiscardSheet
+        isDirty={formState.isDirty && !isSuccess}
+        isSubmitting={isLoading}
+      />
     </Screen>
   );
 }

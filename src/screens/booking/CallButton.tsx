@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonVariant } from '../../components/common/Button';
-import { useDevice } from '../../services/device/DeviceContext';
+import { useDialer } from '../../hooks/useDialer';
 
 interface CallButtonProps {
   /** Empty when the clinic publishes no number, which hides the button. */
@@ -15,7 +15,7 @@ export function CallButton({
   variant,
 }: CallButtonProps): ReactElement | null {
   const { t } = useTranslation('booking');
-  const { system } = useDevice();
+  const dialPhoneNumber = useDialer();
   if (phone === '') {
     return null;
   }
@@ -24,7 +24,7 @@ export function CallButton({
       icon="phone-outline"
       variant={variant}
       label={t('callNumber', { phone })}
-      onPress={() => system.dialPhoneNumber(phone)}
+      onPress={() => dialPhoneNumber(phone)}
     />
   );
 }

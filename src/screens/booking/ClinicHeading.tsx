@@ -7,7 +7,7 @@ import { Icon } from '../../components/common/Icon';
 import { IconButton } from '../../components/common/IconButton';
 import { layoutStyles } from '../../components/common/layoutStyles';
 import type { Clinic } from '../../services/api/clinicsApi';
-import { useDevice } from '../../services/device/DeviceContext';
+import { useDialer } from '../../hooks/useDialer';
 import { createThemedStyles, useTheme } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
 
@@ -23,7 +23,7 @@ export function ClinicHeading({
   subtitle,
 }: ClinicHeadingProps): ReactElement {
   const { t } = useTranslation('booking');
-  const { system } = useDevice();
+  const dialPhoneNumber = useDialer();
   const { colors } = useTheme();
   const styles = useStyles();
   const specialties = clinic.pediatric
@@ -55,7 +55,7 @@ export function ClinicHeading({
             icon="phone-outline"
             label={t('call', { name: clinic.name })}
             color={colors.primary}
-            onPress={() => system.dialPhoneNumber(clinic.phone)}
+            onPress={() => dialPhoneNumber(clinic.phone)}
           />
         </View>
       )}

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Alert } from 'react-native';
 
 import { buildUser } from '../../../test/factories/account';
 import { buildClinic } from '../../../test/factories/booking';
@@ -81,6 +82,22 @@ test('a clinic without free slots can be called', async () => {
   fireEvent.press(await screen.findByText('Call 02-000-0000'));
 
   expect(device.system.dialPhoneNumber).toHaveBeenCalledWith('02-000-0000');
+});
+
+test('a device without a dialler shows the number', async () => {
+  const alert = jest.spyOn(Alert, 'alert');
+  api.onGet('/clinics').reply(200, buildPage([buildClinic({ nextSlots: [] })]));
+  const { device } = await openFromResult('refer');
+  device.system.dialPhoneNumber.mockRejectedValue(new Error('No handler'));
+
+  fireEvent.press(await screen.findByText('Call 02-000-0000'));
+
+  await waitFor(() =>
+    expect(alert).toHaveBeenCalledWith(
+      'This device can’t make calls',
+      'Dial 02-000-0000 on a phone.',
+    ),
+  );
 });
 
 test('offers no slots while no child has a result', async () => {

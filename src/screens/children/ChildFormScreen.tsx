@@ -108,7 +108,10 @@ export function ChildFormScreen({
         onConfirm={() => deleteChild(id)}
         onDismiss={() => setIsDeleteSheetOpen(false)}
       />
-      <DiscardSheet isDirty={formState.isDirty && !isFinished} />
+      <DiscardSheet
+        isDirty={formState.isDirty && !isFinished}
+        isSubmitting={saving.isLoading}
+      />
     </Screen>
   );
 }

@@ -123,7 +123,10 @@ export function WeeklyPatternScreen({
           </>
         )}
       </ScrollContent>
-      <DiscardSheet isDirty={formState.isDirty && !result} />
+      <DiscardSheet
+        isDirty={formState.isDirty && !result}
+        isSubmitting={isLoading}
+      />
     </Screen>
   );
 }
