@@ -119,15 +119,15 @@ test('a finished test is scored after a restart, although a newer test closed it
   await flow.testEye('R', 0.1);
   await flow.switchEye();
   await flow.testEye('L', 0);
-  await expect(page.getByRole('alert')).toContainText('The result is waiting');
+  await expect(page.getByRole('alert')).toContainText('Answers not sent yet');
   await phone.restartApp();
   const card = page.getByTestId('child-card');
-  await expect(card).toContainText('The result is waiting');
+  await expect(card).toContainText('Answers not sent yet');
   await guardian.api.post('/tests', { childId: child.id, withGlasses: false });
 
   await restoreRequests();
   await phone.restartApp();
 
   await expect(card).toContainText('Refer');
-  await expect(card).not.toContainText('The result is waiting');
+  await expect(card).not.toContainText('Answers not sent yet');
 });

@@ -232,8 +232,9 @@ test('Appointments', async ({
   await page.keyboard.press('Escape');
 
   await page
-    .getByRole('button', { name: `${t('booking:appointments.cancel')}:` })
-    .last()
+    .getByRole('button', {
+      name: new RegExp(`${t('booking:appointments.cancel')}:.*11:30`),
+    })
     .click();
   await expect(page.getByText(t('booking:cancelSheet.title'))).toBeVisible();
   await captureScreen('cancel-sheet');

@@ -49,9 +49,9 @@ test('Home with children', async ({
     ageYears: 4,
   });
   await seed.createCompletedTest(youngerChild.id, {
-    rightAcuity: 0.7,
-    leftAcuity: 0.8,
-    daysAgo: 60,
+    rightAcuity: 0.5,
+    leftAcuity: 0.6,
+    daysAgo: 2,
   });
   await seed.createChild(guardian, {
     name: LONG_NAMES[language],

@@ -32,6 +32,8 @@ test('Result with symptoms', async ({ page, phone, seed, captureScreen }) => {
     symptoms: ['whitePupil', 'squinting'],
   });
   await phone.launchApp(guardian);
+  await page.getByTestId('latest-result').waitFor();
+  await captureScreen('home-symptoms');
   await openLatestResult(page);
   await captureScreen('result-symptoms');
 });

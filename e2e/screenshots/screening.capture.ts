@@ -102,7 +102,7 @@ test('a whole test', async ({ page, phone, seed, t, flow, captureScreen }) => {
   await phone.failRequests('/tests/*/complete');
   await flow.switchEye();
   await flow.testEye('L', 0);
-  await flow.getButton(t('common:tryAgain')).waitFor();
+  await flow.getButton(t('screening:unsent.send')).waitFor();
   await captureScreen('finish-save-failed');
 
   await flow.getButton(t('screening:backToHome')).click();

@@ -1,8 +1,11 @@
 import math
-from functools import cache
 from typing import Any
 
 from rest_framework import serializers
+
+# Building a serializer's fields costs more than representing several rows, and
+# to_representation() keeps no state, so all requests share one instance of each class.
+_shared_serializers: dict[type, serializers.BaseSerializer[Any]] = {}
 
 
 class FiniteFloatField(serializers.FloatField):
@@ -28,15 +31,8 @@ def serialize_output(
     serializer_class: type[serializers.BaseSerializer[Any]], instance: object
 ) -> dict[str, Any]:
     """Return the representation of `instance`. The serializer gets no context."""
-    serializer = _get_shared_serializer(serializer_class)
+    if serializer_class not in _shared_serializers:
+        _shared_serializers[serializer_class] = serializer_class()
+    serializer = _shared_serializers[serializer_class]
     representation: dict[str, Any] = serializer.to_representation(instance)
     return representation
-
-
-# Building a serializer's fields costs more than representing several rows, and
-# to_representation() keeps no state, so all requests share one instance of each class.
-@cache
-def _get_shared_serializer(
-    serializer_class: type[serializers.BaseSerializer[Any]],
-) -> serializers.BaseSerializer[Any]:
-    return serializer_class()

@@ -135,5 +135,5 @@ export function FreeSlotScreen({
   );
 }
 
-// Wide enough for any HH:mm, so that the chips form columns.
-const styles = StyleSheet.create({ slot: { minWidth: 75 } });
+// With the gaps, four columns fill the card.
+const styles = StyleSheet.create({ slot: { minWidth: '22.5%' } });

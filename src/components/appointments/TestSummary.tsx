@@ -19,7 +19,9 @@ export function TestSummary({
   const { t } = useTranslation('booking');
   return (
     <>
-      <BadgeRow badge={<OutcomeBadge outcome={test.outcome} />}>
+      <BadgeRow
+        badge={<OutcomeBadge outcome={test.outcome} symptoms={test.symptoms} />}
+      >
         <AppText role="heading" variant="bodyStrong">
           {title}
         </AppText>

@@ -4,6 +4,8 @@ import { Text, type TextProps } from 'react-native';
 import { useTheme } from '../../styles/theme';
 import { type TextVariant, typography } from '../../styles/tokens';
 
+export const MAX_FONT_SCALE = 2;
+
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   /** Uses the secondary text colour, unless `color` is given. */
@@ -25,7 +27,7 @@ export function AppText({
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],

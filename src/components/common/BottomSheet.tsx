@@ -61,7 +61,7 @@ export function BottomSheet({
         >
           <View style={styles.handle} />
           <FormScrollView contentContainerStyle={styles.content}>
-            <AppText role="heading" variant="title">
+            <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>
               {title}
             </AppText>
             {children}

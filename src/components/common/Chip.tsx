@@ -64,7 +64,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.xs,
     minHeight: 44,
     maxWidth: '100%',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     borderWidth: 1,
     borderColor: colors.primary,
     borderRadius: radius.full,

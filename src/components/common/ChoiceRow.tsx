@@ -5,13 +5,13 @@ import { Icon } from './Icon';
 import { RowLabel, type RowLabelProps, rowStyles } from './RowLabel';
 import { Touchable } from './Touchable';
 
-const CHECKED_ICONS = {
-  checkbox: 'check-circle',
-  radio: 'radiobox-marked',
+const ICONS = {
+  checkbox: { checked: 'checkbox-marked', unchecked: 'checkbox-blank-outline' },
+  radio: { checked: 'radiobox-marked', unchecked: 'radiobox-blank' },
 } as const;
 
 interface ChoiceRowProps extends RowLabelProps {
-  role?: keyof typeof CHECKED_ICONS;
+  role?: keyof typeof ICONS;
   isChecked: boolean;
   isDisabled?: boolean;
   onPress(): void;
@@ -25,6 +25,7 @@ export function ChoiceRow({
   ...labelProps
 }: ChoiceRowProps): ReactElement {
   const { colors } = useTheme();
+  const uncheckedColor = isDisabled ? colors.disabled : colors.controlBorder;
   return (
     <Touchable
       role={role}
@@ -35,9 +36,9 @@ export function ChoiceRow({
     >
       <RowLabel {...labelProps} />
       <Icon
-        name={isChecked ? CHECKED_ICONS[role] : 'circle-outline'}
+        name={ICONS[role][isChecked ? 'checked' : 'unchecked']}
         size={26}
-        color={isChecked ? colors.primary : colors.controlBorder}
+        color={isChecked ? colors.primary : uncheckedColor}
       />
     </Touchable>
   );

@@ -5,7 +5,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles, useTheme } from '../../styles/theme';
 import { radius, sizes, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { CaptionIcon } from './CaptionIcon';
 import { layoutStyles } from './layoutStyles';
 
 export interface FieldProps {
@@ -41,7 +41,7 @@ export function FieldError({ message }: { message: string }): ReactElement {
   useAnnouncement(message);
   return (
     <View role="alert" style={useFieldStyles().error}>
-      <Icon name="alert-circle-outline" size={18} color={color} />
+      <CaptionIcon name="alert-circle-outline" size={18} color={color} />
       <AppText variant="caption" color={color} style={layoutStyles.fill}>
         {message}
       </AppText>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from '../../styles/colors';
 import { createThemedStyles, useTheme } from '../../styles/theme';
@@ -7,6 +7,9 @@ import { radius, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Mascot } from './Mascot';
+
+/** Below this window height the picture shrinks, so that the buttons stay in view. */
+const MIN_HEIGHT_FOR_FULL_PICTURE = 700;
 
 interface MessageStateProps {
   title: string;
@@ -28,15 +31,22 @@ export function MessageState({
 }: MessageStateProps): ReactElement {
   const { foreground, background } = useTheme().colors[tone];
   const styles = useStyles();
+  const isShort = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_PICTURE;
+  const size = isShort ? 108 : 168;
   return (
     <View style={styles.container}>
-      <View style={styles.outerCircle}>
+      <View style={[styles.outerCircle, { width: size, height: size }]}>
         {icon ? (
-          <View style={[styles.innerCircle, { backgroundColor: background }]}>
-            <Icon name={icon} size={56} color={foreground} />
+          <View
+            style={[
+              styles.innerCircle,
+              { padding: size / 5, backgroundColor: background },
+            ]}
+          >
+            <Icon name={icon} size={size / 3} color={foreground} />
           </View>
         ) : (
-          <Mascot size={112} coveredSide="left" />
+          <Mascot size={(size * 2) / 3} coveredSide="left" />
         )}
       </View>
       <AppText
@@ -65,15 +75,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.xl,
   },
   outerCircle: {
-    width: 168,
-    height: 168,
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: spacing.lg,
     borderRadius: radius.full,
     backgroundColor: colors.surface,
   },
-  innerCircle: { padding: spacing.xxl, borderRadius: radius.full },
+  innerCircle: { borderRadius: radius.full },
   text: { alignSelf: 'stretch' },
   actions: { gap: spacing.sm, marginTop: spacing.lg, maxWidth: '100%' },
 }));

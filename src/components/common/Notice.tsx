@@ -6,7 +6,8 @@ import type { Tone } from '../../styles/colors';
 import { useTheme } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { CaptionIcon } from './CaptionIcon';
+import type { IconName } from './Icon';
 
 interface NoticeProps {
   tone: Tone;
@@ -34,7 +35,7 @@ export function Notice({
       role={isAlert ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: background }]}
     >
-      <Icon name={icon} size={20} color={foreground} />
+      <CaptionIcon name={icon} size={20} color={foreground} />
       <View style={styles.content}>
         {title !== undefined && (
           <AppText variant="captionStrong" color={foreground}>

@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
+    paddingVertical: spacing.md,
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
   },

@@ -19,16 +19,23 @@ export function OfflineBanner(): ReactElement | null {
   return (
     <View role="alert" style={styles.banner}>
       <Icon name="wifi-off" size={18} color={colors.onBanner} />
-      <AppText variant="captionStrong" color={colors.onBanner}>
-        {t('offline.title')}
-      </AppText>
-      <AppText
-        variant="caption"
-        color={colors.onBanner}
-        style={layoutStyles.fill}
-      >
-        {t('offline.detail')}
-      </AppText>
+      <View style={[layoutStyles.wrappingRow, layoutStyles.fill, styles.text]}>
+        <AppText
+          variant="captionStrong"
+          color={colors.onBanner}
+          maxFontSizeMultiplier={1.4}
+        >
+          {t('offline.title')}
+        </AppText>
+        <AppText
+          variant="caption"
+          color={colors.onBanner}
+          maxFontSizeMultiplier={1.4}
+          style={layoutStyles.shrink}
+        >
+          {t('offline.detail')}
+        </AppText>
+      </View>
     </View>
   );
 }
@@ -42,4 +49,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
     backgroundColor: colors.banner,
   },
+  text: { rowGap: 0 },
 }));

@@ -9,12 +9,20 @@ export const TONE_BY_OUTCOME = {
   refer: 'danger',
 } as const;
 
+interface OutcomeBadgeProps {
+  outcome: keyof typeof TONE_BY_OUTCOME;
+  symptoms: readonly string[];
+}
+
+/** Symptoms need a doctor, so with any of them a normal outcome is not shown as an all-clear. */
 export function OutcomeBadge({
   outcome,
-}: {
-  outcome: keyof typeof TONE_BY_OUTCOME;
-}): ReactElement {
+  symptoms,
+}: OutcomeBadgeProps): ReactElement {
   const { t } = useTranslation();
+  if (outcome === 'normal' && symptoms.length > 0) {
+    return <StatusBadge label={t('normalWithSymptoms')} tone="info" />;
+  }
   return (
     <StatusBadge
       label={t(`outcome.${outcome}`)}

@@ -4,7 +4,7 @@ export const booking = {
   cannotCallTitle: 'This device can’t make calls',
   cannotCallMessage: 'Dial {{phone}} on a phone.',
   findAnotherClinic: 'Find another clinic',
-  requestTime: 'Request {{time}}',
+  requestTime: 'Request: {{time}}',
   selectTime: 'Choose a time',
   time: {
     dayFormat: 'ddd D MMM',
@@ -42,6 +42,7 @@ export const booking = {
     other: 'Other clinics',
     showOther: 'Show other eye clinics',
     distance: '{{distance}} km',
+    shortDistance: 'Under 1 km',
     allTimes: 'All times',
     allTimesAt: 'All times at {{name}}',
     noSlots: 'No times are open in the app.',
@@ -91,7 +92,6 @@ export const booking = {
     sharePhotos: 'Share eye-check photos',
     sharePhotosHint:
       'The clinic can see them until 30 days after the test, or until the appointment is cancelled or declined.',
-    invalid: 'Please correct the marked fields.',
     summary: '{{time}} · The clinic gets the result',
     submit: 'Agree and send request',
   },
@@ -109,8 +109,8 @@ export const booking = {
     refusal: 'If you’d rather not share these, call the clinic to book.',
   },
   fieldErrors: {
-    noteTooLong: 'Use 200 characters or fewer.',
-    phoneInvalid: 'Enter a number such as 010-1234-5678.',
+    noteTooLong: 'Keep the note to 200 characters or fewer.',
+    phoneInvalid: 'Enter a phone number such as 010-1234-5678.',
   },
   success: {
     header: 'Your request',

@@ -29,7 +29,7 @@ export const calibration = {
       'Every child’s face is a little different. One measurement teaches this phone what 3 m looks like for {{name}}.',
     steps: {
       phone: 'Prop the phone upright at eye height',
-      tape: 'Measure exactly 3 m from the screen with a tape, and mark the floor',
+      tape: 'Measure exactly 3\u00A0m from the screen with a tape, and mark the floor',
       child: 'Stand your child on the mark, with both eyes open',
     },
     lastMeasured: 'Last measured on {{date}}',

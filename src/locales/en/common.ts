@@ -28,6 +28,7 @@ export const common = {
   eye: { R: 'Right eye', L: 'Left eye' },
   offline: { title: 'Offline', detail: 'Check your connection' },
   outcome: { normal: 'Normal', recheck: 'Recheck', refer: 'Refer' },
+  normalWithSymptoms: 'Acuity normal',
   recovery: {
     title: 'Something went wrong',
     message:

@@ -104,7 +104,7 @@ export const coordinator = {
     symptom: {
       eyeTurn: 'An eye turns in or out',
       whitePupil: 'A white pupil or reflection',
-      squinting: 'Squinting',
+      squinting: 'Narrows the eyes to see',
       headTilt: 'Tilting the head',
     },
     photos: 'Eye-check photos',
@@ -142,6 +142,7 @@ export const coordinator = {
   },
   pattern: {
     title: 'Weekly pattern',
+    invalid: 'Please correct the marked fields.',
     weekdays: 'Days of the week',
     hours: 'Hours',
     hoursHint: 'Slots run back to back. Add more hours to leave a lunch break.',

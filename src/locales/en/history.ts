@@ -7,9 +7,9 @@ export const history = {
   testCount_other: '{{count}} tests',
   // No-break spaces keep each value on the line of its eye.
   acuities: 'Right\u00A0{{right}} · Left\u00A0{{left}}',
-  rowWarning: { drop: 'Dropped', gap: 'Eyes differ' },
+  rowWarning: { drop: 'Dropped', gap: 'Eyes differ', symptoms: 'Symptoms' },
   chart: {
-    referralRange: 'Referral range',
+    referralRange: 'Low for age',
     monthFormat: 'MMM YYYY',
     singleTestHint: 'After the next test, a line shows the change.',
     description_one: 'Chart of 1 test, on {{lastDate}}.',
@@ -18,7 +18,7 @@ export const history = {
     eyeDescription_one: '{{eye}}: {{last}}.',
     eyeDescription_other:
       '{{eye}}: {{first}} at first, {{last}} most recently.',
-    rangeDescription: 'The referral range is {{threshold}} or lower.',
+    rangeDescription: '{{threshold}} or lower is low for the age.',
   },
   empty: {
     title: 'No tests yet',

@@ -17,7 +17,7 @@ export const result = {
       'The left eye sees less clearly than expected at age\u00A0{{age}}.',
     bothEyesLow:
       'Both eyes see less clearly than expected at age\u00A0{{age}}.',
-    gap: 'The two eyes see differently.',
+    gap: 'One eye sees less clearly than the other.',
     rightEyeBorderline:
       'The right eye is just below the expected range at age\u00A0{{age}}.',
     leftEyeBorderline:
@@ -31,7 +31,7 @@ export const result = {
       'Test again when it is due. See an eye doctor if you notice squinting, a turned eye, a head tilt or a white pupil.',
     drop: 'Test again within a few days. If the result stays lower than before, see an eye doctor.',
     symptoms:
-      'Have the signs you noticed examined. This test can’t explain them.',
+      'Ask an eye doctor about the signs you noticed. This test can’t explain them.',
     recheck:
       'Test again within a few days, when your child is rested. If the result is no better, see an eye doctor.',
     refer: 'See an eye doctor to find out why. Early treatment works best.',
@@ -56,7 +56,7 @@ export const result = {
   acuityLabel: '{{eye}}: {{acuity}}',
   belowLowestAcuity: 'below 0.1',
   expectedRange:
-    'Expected at age\u00A0{{age}}: {{acuity}} or higher, with the eyes at most one level apart.',
+    'Expected at age\u00A0{{age}}: {{acuity}} or higher in each eye, and no more than one level apart.',
   nextTest: 'Next test',
   nextRoutineTest: 'Next routine test',
   distance: 'Measured distance',
@@ -88,6 +88,7 @@ export const result = {
     title: 'See how it may look',
     result: 'As measured',
     clear: 'Clear sight',
+    comparison: 'If it were {{acuity}}',
     noticeTitle: 'Only an approximation',
     notice:
       'Real sight can be worse than this picture suggests, and children rarely notice blur themselves. Follow the advice on the result, not the picture.',

@@ -38,7 +38,7 @@ export const screening = {
     message: 'Optional. They don’t change the score.',
     eyeTurn: 'An eye that turns in or out',
     whitePupil: 'A white glow in the pupil',
-    squinting: 'Squinting to see',
+    squinting: 'Narrowing the eyes to see',
     headTilt: 'Tilting the head to look',
     advice: 'Please see an eye doctor about this, whatever today’s result is.',
     urgentAdvice:
@@ -109,10 +109,10 @@ export const screening = {
     progress: 'Symbol {{number}} of {{total}}',
   },
   position: {
-    title: { R: 'Right eye first', L: 'Now the left eye' },
+    title: { R: 'Testing the right eye', L: 'Testing the left eye' },
     paused: 'Paused',
     pauseNote:
-      'Continue within 2 minutes. The last answers may be asked again.',
+      'Continue within 2 minutes. The last few symbols may be repeated.',
     pauseCause: {
       distance: 'Paused because the distance changed',
       cover: 'Paused because the eye cover moved',
@@ -169,7 +169,7 @@ export const screening = {
       message: 'Close any other app or call that uses the camera.',
     },
     analyzerFailure: {
-      title: 'The check isn’t working',
+      title: 'Can’t check the distance',
       message: 'The service isn’t answering. Your progress is kept.',
     },
   },
@@ -206,14 +206,14 @@ export const screening = {
   },
   unsent: {
     waiting: {
-      title: 'The result is waiting',
-      message:
-        'The answers are saved on this phone and will be sent automatically.',
+      title: 'Answers not sent yet',
+      message: 'They are saved on this phone and will be sent automatically.',
     },
     refused: {
       title: 'This test couldn’t be scored',
       message: 'We couldn’t save its answers. Please take the test again.',
     },
+    send: 'Send now',
     dismiss: 'Got it',
     signOutWarning:
       'A finished test hasn’t been sent yet. If you sign out now, its result is lost.',
@@ -237,6 +237,6 @@ export const screening = {
   cannotFinish: {
     title: 'Many young children can’t finish',
     message:
-      'It’s common, especially under five. A clinic can test in other ways, with no answers needed. Do go if your child minds one eye being covered much more than the other.',
+      'It’s common, especially under five. A clinic can test in other ways, with no answers needed. See an eye doctor if covering one eye upsets your child much more than covering the other.',
   },
 } as const;

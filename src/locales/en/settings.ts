@@ -9,7 +9,7 @@ export const settings = {
     months: '{{count}} months',
     nextTest: 'Next test: {{date}}',
     afterRefer:
-      'After a Refer result, the next test stays one month later, whatever the cycle.',
+      'After a Refer result, the next test is due after one month, whatever the cycle.',
   },
   calibration: {
     measuredOn: 'Measured {{date}}',

@@ -29,7 +29,7 @@ export const calibration: Translation<typeof english> = {
     title: '3 m 맞추기',
     heading: '한 번 재면 1년 동안 써요',
     message:
-      '아이마다 얼굴이 조금씩 달라요. 한 번 재 두면 3 m 거리에 선 {{name}}의 모습을 이 휴대폰이 기억해요.',
+      '아이마다 얼굴이 조금씩 달라요. 한 번 재 두면 이 휴대폰이 {{name}}에게 맞는 3 m 기준으로 거리를 확인해요.',
     steps: {
       phone: '휴대폰을 아이 눈높이에 똑바로 세워요',
       tape: '줄자로 화면에서 정확히 3 m를 재고 바닥에 표시해요',
@@ -47,12 +47,12 @@ export const calibration: Translation<typeof english> = {
     analyzerFailure: '서버가 응답하지 않아요. 아무것도 저장하지 않았어요.',
     plausible: {
       title: '거리를 저장했어요',
-      message: '3 m 거리에 선 {{name}}의 모습을 12개월 동안 기억할게요.',
+      message: '{{name}}의 3 m 거리 기준을 12개월 동안 사용해요.',
     },
     tooClose: {
       title: '3 m보다 가까워 보여요',
       message:
-        '저장하지 않았어요. 화면에서 아이 눈까지의 거리와 다른 사람이 보이지 않는지 확인해 주세요.',
+        '저장하지 않았어요. 화면에서 아이 눈까지 3 m인지, 다른 사람이 보이지 않는지 확인해 주세요.',
     },
     tooFar: {
       title: '3 m보다 멀어 보여요',

@@ -19,7 +19,14 @@ export const children: Translation<typeof english> = {
     historyOf: '{{name}} 검사 기록',
     startTest: '검사 시작',
     startTestFor: '{{name}} 검사 시작',
+    nextStep: {
+      drop: '곧 다시 검사해 보세요',
+      recheck: '곧 다시 검사해 보세요',
+      refer: '안과 진료를 받아 보세요',
+      symptoms: '알려 주신 증상은 진료가 필요해요',
+    },
     nextTest: '다음 검사',
+    nextRoutineTest: '정기 검사',
     dueToday: '오늘',
     dueInDays_one: '내일',
     dueInDays_other: '{{count}}일 후',
@@ -38,7 +45,7 @@ export const children: Translation<typeof english> = {
     male: '남자',
     wearsGlasses: '안경을 써요',
     wearsGlassesHint: '안경이 있는 아이는 안경을 쓰고 검사해요.',
-    delete: '아이 삭제',
+    delete: '아이 정보 삭제',
     deleteTitle: '{{name}} 정보를 삭제할까요?',
     deleteMessage:
       '이 아이의 검사 기록과 사진이 모두 삭제되고, 진행 중인 예약은 취소돼요. 되돌릴 수 없어요.',

@@ -31,6 +31,7 @@ export const common: Translation<typeof english> = {
   eye: { R: '오른쪽 눈', L: '왼쪽 눈' },
   offline: { title: '오프라인', detail: '인터넷 연결을 확인해 주세요' },
   outcome: { normal: '정상', recheck: '재검사', refer: '진료 권장' },
+  normalWithSymptoms: '시력은 정상',
   recovery: {
     title: '문제가 생겼어요',
     message: '앱에 오류가 있었어요. 아이 정보와 검사 결과는 안전해요.',

@@ -146,6 +146,7 @@ export const coordinator: Translation<typeof english> = {
   },
   pattern: {
     title: '주간 반복',
+    invalid: '표시된 항목을 고쳐 주세요.',
     weekdays: '요일',
     hours: '시간대',
     hoursHint:

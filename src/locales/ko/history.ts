@@ -2,16 +2,16 @@ import type { history as english } from '../en/history';
 import type { Translation } from '../translation';
 
 export const history: Translation<typeof english> = {
-  title: '{{name}} 검사 기록',
+  title: '검사 기록 · {{name}}',
   untitled: '검사 기록',
   withGlasses: '안경 착용',
   withoutGlasses: '맨눈',
   testCount_one: '검사 {{count}}회',
   testCount_other: '검사 {{count}}회',
   acuities: '오른쪽\u00A0{{right}} · 왼쪽\u00A0{{left}}',
-  rowWarning: { drop: '시력 저하', gap: '두 눈 차이' },
+  rowWarning: { drop: '시력 저하', gap: '두 눈 차이', symptoms: '증상 있음' },
   chart: {
-    referralRange: '진료 권장 범위',
+    referralRange: '나이 기준 미달',
     monthFormat: 'YY년 M월',
     singleTestHint: '다음 검사부터 변화를 선으로 보여 드려요.',
     description_one: '{{lastDate}} 검사 1회의 그래프예요.',
@@ -19,7 +19,7 @@ export const history: Translation<typeof english> = {
       '{{firstDate}}부터 {{lastDate}}까지 검사 {{count}}회의 그래프예요.',
     eyeDescription_one: '{{eye}}: {{last}}.',
     eyeDescription_other: '{{eye}}: 처음 {{first}}, 최근 {{last}}.',
-    rangeDescription: '진료 권장 범위는 {{threshold}} 이하예요.',
+    rangeDescription: '{{threshold}} 이하는 나이 기준보다 낮아요.',
   },
   empty: {
     title: '아직 검사 기록이 없어요',

@@ -6,11 +6,11 @@ export const result: Translation<typeof english> = {
   withGlasses: '안경 착용',
   withoutGlasses: '맨눈',
   headline: {
-    normal: '{{name}}, 나이에 맞게 잘 보고 있어요',
-    drop: '{{name}}, 지난번보다 시력이 낮아요',
-    symptoms: '{{name}}, 안과 진료가 필요해요',
-    recheck: '{{name}}, 곧 다시 검사해 보세요',
-    refer: '{{name}}, 안과 진료를 받아 보세요',
+    normal: '{{name}}의 시력은 정상 범위예요',
+    drop: '{{name}}의 시력이 지난번보다 낮아요',
+    symptoms: '{{name}}의 증상은 진료가 필요해요',
+    recheck: '{{name}}의 시력을 곧 다시 검사해 주세요',
+    refer: '{{name}}의 눈은 안과 진료가 필요해요',
   },
   reason: {
     none: '두 눈 모두 만 {{age}}세 기준 정상 범위예요.',
@@ -43,8 +43,8 @@ export const result: Translation<typeof english> = {
     findClinic: '안과 찾기',
   },
   warning: {
-    R: '오른쪽 눈이 {{count}}단계 떨어졌어요',
-    L: '왼쪽 눈이 {{count}}단계 떨어졌어요',
+    R: '오른쪽 시력이 {{count}}단계 떨어졌어요',
+    L: '왼쪽 시력이 {{count}}단계 떨어졌어요',
     dropDetail: '{{date}} 검사 {{previous}}, 이번 검사 {{current}}',
     gap: '두 눈의 시력이 {{count}}단계 차이 나요',
     gapDetail: '오른쪽\u00A0{{right}}, 왼쪽\u00A0{{left}}',
@@ -84,6 +84,7 @@ export const result: Translation<typeof english> = {
     title: '아이 눈에는 어떻게 보일까요',
     result: '검사 결과',
     clear: '또렷한 시력',
+    comparison: '시력이 {{acuity}}이라면',
     noticeTitle: '대략적인 예시일 뿐이에요',
     notice:
       '실제로는 그림보다 더 안 보일 수 있고, 아이는 흐릿함을 스스로 잘 알아채지 못해요. 그림이 아니라 검사 결과의 안내를 따라 주세요.',

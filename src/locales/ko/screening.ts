@@ -2,7 +2,7 @@ import type { screening as english } from '../en/screening';
 import type { Translation } from '../translation';
 
 export const screening: Translation<typeof english> = {
-  title: '{{name}} 시력 검사',
+  title: '시력 검사 · {{name}}',
   steps: { prepare: '준비', position: '위치', test: '검사' },
   mute: '음성 안내 끄기',
   unmute: '음성 안내 켜기',
@@ -66,7 +66,7 @@ export const screening: Translation<typeof english> = {
     offline: {
       title: '오프라인 상태예요',
       message:
-        '거리와 눈가림을 확인하려면 인터넷이 필요해요. 연결되면 이 화면에서 바로 이어져요.',
+        '거리와 가린 눈을 확인하려면 인터넷이 필요해요. 연결되면 이 화면에서 바로 이어져요.',
     },
     tooYoung: {
       title: '만 3세부터 검사할 수 있어요',
@@ -110,7 +110,7 @@ export const screening: Translation<typeof english> = {
     progress: '시표 {{total}}개 중 {{number}}번째',
   },
   position: {
-    title: { R: '오른쪽 눈 먼저', L: '이번엔 왼쪽 눈' },
+    title: { R: '오른쪽 눈 검사', L: '왼쪽 눈 검사' },
     paused: '잠시 멈춤',
     pauseNote: '2분 안에 이어서 해 주세요. 마지막 문제는 다시 나올 수 있어요.',
     pauseCause: {
@@ -196,7 +196,7 @@ export const screening: Translation<typeof english> = {
   },
   unsent: {
     waiting: {
-      title: '결과를 기다리고 있어요',
+      title: '아직 답을 보내지 못했어요',
       message:
         '답은 이 휴대폰에 저장해 뒀어요. 연결되는 대로 자동으로 보낼게요.',
     },
@@ -204,6 +204,7 @@ export const screening: Translation<typeof english> = {
       title: '이번 검사는 채점하지 못했어요',
       message: '답을 저장할 수 없었어요. 검사를 다시 해 주세요.',
     },
+    send: '지금 보내기',
     dismiss: '알겠어요',
     signOutWarning:
       '아직 보내지 못한 검사가 있어요. 지금 로그아웃하면 그 결과는 사라져요.',

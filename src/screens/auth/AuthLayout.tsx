@@ -56,7 +56,11 @@ export function AuthLayout({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  introduction: { gap: spacing.xs, padding: spacing.xl },
+  introduction: {
+    gap: spacing.xs,
+    paddingVertical: spacing.xl,
+    paddingHorizontal: spacing.lg,
+  },
   title: { marginTop: spacing.md },
   panel: {
     flexGrow: 1,

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ChoiceRow } from '../../components/common/ChoiceRow';
 import { Divider } from '../../components/common/Divider';
 import { FieldError } from '../../components/common/Field';
 import { LinkRow } from '../../components/common/LinkRow';
+import { spacing } from '../../styles/tokens';
 import type { Consents } from './consents';
 
 interface ConsentListProps {
@@ -24,7 +25,6 @@ export function ConsentList({
   const navigation = useNavigation();
   return (
     <View>
-      {hasError && <FieldError message={t('consent.required')} />}
       {(['personalData', 'healthData'] as const).map(kind => (
         <ChoiceRow
           key={kind}
@@ -33,6 +33,11 @@ export function ConsentList({
           onPress={() => onChange({ ...consents, [kind]: !consents[kind] })}
         />
       ))}
+      {hasError && (
+        <View style={styles.error}>
+          <FieldError message={t('consent.required')} />
+        </View>
+      )}
       <Divider />
       <LinkRow
         icon="shield-lock-outline"
@@ -42,3 +47,5 @@ export function ConsentList({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ error: { paddingBottom: spacing.md } });

@@ -71,7 +71,11 @@ export function VerifyCodeScreen({
         <View>
           <AppText isSecondary>{t('code.sentTo')}</AppText>
           <View style={layoutStyles.row}>
-            <AppText variant="bodyStrong" style={layoutStyles.shrink}>
+            <AppText
+              variant="bodyStrong"
+              maxFontSizeMultiplier={1.4}
+              style={layoutStyles.shrink}
+            >
               {email}
             </AppText>
             <Button

@@ -104,8 +104,8 @@ test('refuses a note of 201 characters', async () => {
   fireEvent.press(screen.getByText(SUBMIT_LABEL));
 
   expect(
-    await screen.findByText('Use 200 characters or fewer.'),
-  ).toBeOnTheScreen();
+    await screen.findAllByText('Keep the note to 200 characters or fewer.'),
+  ).toHaveLength(2);
   expect(api.history.post).toHaveLength(0);
 });
 

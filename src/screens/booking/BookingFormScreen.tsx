@@ -24,7 +24,7 @@ import { useGetClinicQuery } from '../../services/api/clinicsApi';
 import { useIsOnline } from '../../shared/redux/hooks';
 import { AttachedResultCard } from './AttachedResultCard';
 import { BookingFields } from './BookingFields';
-import { bookingFormSchema } from './bookingFormSchema';
+import { type BookingErrorKey, bookingFormSchema } from './bookingFormSchema';
 import { BookingStepper } from './BookingStepper';
 import { BookingTimeCard } from './BookingTimeCard';
 import { CallButton } from './CallButton';
@@ -50,7 +50,8 @@ export function BookingFormScreen({
     resolver: standardSchemaResolver(bookingFormSchema),
     defaultValues: { note: '', contactPhone: '', sharePhotos: false },
   });
-  const hasFieldErrors = Object.keys(formState.errors).length > 0;
+  // The keyboard or the footer can hide the field, so the footer repeats its error.
+  const fieldError = formState.errors.note ?? formState.errors.contactPhone;
   const isSlotTaken = getErrorCode(error) === 'slot_taken';
 
   useEffect(() => {
@@ -90,8 +91,12 @@ export function BookingFormScreen({
         selection && (
           <>
             {!isSlotTaken && <ErrorNotice error={error} />}
-            {hasFieldErrors ? (
-              <FieldError message={t('form.invalid')} />
+            {fieldError ? (
+              <FieldError
+                message={t(
+                  `fieldErrors.${fieldError.message as BookingErrorKey}`,
+                )}
+              />
             ) : (
               <AppText
                 variant="caption"

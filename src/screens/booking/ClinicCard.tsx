@@ -46,7 +46,11 @@ export function ClinicCard({
           style={[layoutStyles.grow, layoutStyles.shrink]}
         >
           <AppText variant="captionStrong" color={colors.primary}>
-            {t('clinics.distance', { distance: clinic.distanceKm.toFixed(1) })}
+            {clinic.distanceKm < 1
+              ? t('clinics.shortDistance')
+              : t('clinics.distance', {
+                  distance: clinic.distanceKm.toFixed(1),
+                })}
           </AppText>
           {` · ${formatDistrict(clinic.district)}`}
         </AppText>

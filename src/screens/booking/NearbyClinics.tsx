@@ -108,11 +108,13 @@ export function NearbyClinics({
           />
         )}
       </View>
-      <AppText variant="caption" isSecondary>
-        {child
-          ? t('clinics.introForResult', { name: child.name })
-          : t('clinics.intro')}
-      </AppText>
+      {Boolean(clinics?.length) && (
+        <AppText variant="caption" isSecondary>
+          {child
+            ? t('clinics.introForResult', { name: child.name })
+            : t('clinics.intro')}
+        </AppText>
+      )}
       {canBook && <ClinicZoneNote />}
       {!canBook && Boolean(clinics?.length) && (
         <Notice

@@ -33,10 +33,10 @@ import { ReferenceOutline } from './ReferenceOutline';
 const REFERENCES: CalibrationReference[] = ['card', 'ruler'];
 
 const ADJUSTMENTS = [
-  { name: 'muchSmaller', icon: 'minus-circle', deltaPt: -8 },
+  { name: 'muchSmaller', icon: 'chevron-double-down', deltaPt: -8 },
   { name: 'smaller', icon: 'minus', deltaPt: -1 },
   { name: 'larger', icon: 'plus', deltaPt: 1 },
-  { name: 'muchLarger', icon: 'plus-circle', deltaPt: 8 },
+  { name: 'muchLarger', icon: 'chevron-double-up', deltaPt: 8 },
 ] as const;
 
 export function ScreenCalibrationScreen(): ReactElement {

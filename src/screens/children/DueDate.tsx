@@ -8,8 +8,10 @@ import { AppText } from '../../components/common/AppText';
 import { layoutStyles } from '../../components/common/layoutStyles';
 import { getAgeInYears, MAX_TEST_AGE } from '../../domain/age';
 import { formatShortDate } from '../../locales/formats';
+import { isCompletedTest } from '../../services/api/completedTest';
 import type { Child } from '../../services/api/types';
 import { useTheme } from '../../styles/theme';
+import { interpretTest } from '../history/result/interpretation';
 
 const MAX_RELATIVE_DAY_COUNT = 7;
 
@@ -39,10 +41,15 @@ export function DueDate({ child }: { child: Child }): ReactElement {
   const { t } = useTranslation('children');
   const { colors } = useTheme();
   const { text, isOverdue } = describeDueDate(t, child);
+  const test = child.latestCompletedTest;
+  const isRetestOffered =
+    test !== null &&
+    isCompletedTest(test) &&
+    interpretTest(test).isRetestOffered;
   return (
     <View accessible style={layoutStyles.grow}>
       <AppText variant="caption" isSecondary>
-        {t('card.nextTest')}
+        {t(isRetestOffered ? 'card.nextRoutineTest' : 'card.nextTest')}
       </AppText>
       <AppText
         variant="captionStrong"

@@ -38,6 +38,27 @@ test('shows the last acuity of each eye', async () => {
   );
 });
 
+test('does not show a normal acuity with a symptom as an all-clear', async () => {
+  const latestCompletedTest = buildVisionTest({ symptoms: ['whitePupil'] });
+
+  await renderApp({ children: [buildChild({ latestCompletedTest })] });
+
+  expect(screen.queryByText('Normal')).toBeNull();
+  expect(
+    screen.getByText('See an eye doctor about what you noticed'),
+  ).toBeOnTheScreen();
+});
+
+test('tells a retest after a Recheck from the routine test', async () => {
+  const latestCompletedTest = buildVisionTest({ outcome: 'recheck' });
+
+  await renderApp({ children: [buildChild({ latestCompletedTest })] });
+
+  expect(screen.getByTestId('child-card')).toHaveTextContent(
+    /Test again soon.*Routine test/,
+  );
+});
+
 test.each([
   [-3, 'Due now'],
   [0, 'Today'],

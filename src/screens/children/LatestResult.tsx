@@ -15,6 +15,7 @@ import { isCompletedTest } from '../../services/api/completedTest';
 import type { VisionTest } from '../../services/api/types';
 import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
+import { interpretTest } from '../history/result/interpretation';
 
 export function LatestResult({
   test,
@@ -28,6 +29,8 @@ export function LatestResult({
     return null;
   }
   const { outcome, rightAcuity, leftAcuity } = test;
+  const { headline } = interpretTest(test);
+  const isDoctorAdvised = headline === 'refer' || headline === 'symptoms';
   return (
     <Touchable
       testID="latest-result"
@@ -35,7 +38,7 @@ export function LatestResult({
       style={styles.result}
     >
       <View style={layoutStyles.row}>
-        <OutcomeBadge outcome={outcome} />
+        <OutcomeBadge outcome={outcome} symptoms={test.symptoms} />
         <AppText
           variant="caption"
           isSecondary
@@ -46,6 +49,14 @@ export function LatestResult({
         </AppText>
         <Icon name="chevron-right" size={20} color={colors.textSecondary} />
       </View>
+      {headline !== 'normal' && (
+        <AppText
+          variant="captionStrong"
+          color={colors[isDoctorAdvised ? 'danger' : 'caution'].foreground}
+        >
+          {t(`card.nextStep.${headline}`)}
+        </AppText>
+      )}
       <AcuityTiles rightAcuity={rightAcuity} leftAcuity={leftAcuity} />
       <TestWarnings test={test} />
     </Touchable>

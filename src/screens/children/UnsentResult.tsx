@@ -15,7 +15,7 @@ import {
 import { UnsentTestNotice } from '../screening/components/UnsentTestNotice';
 
 export function UnsentResult({ testId }: { testId: string }): ReactElement {
-  const { t } = useTranslation(['screening', 'common']);
+  const { t } = useTranslation('screening');
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const status = useAppSelector(state => selectSubmissionStatus(state, testId));
@@ -31,7 +31,7 @@ export function UnsentResult({ testId }: { testId: string }): ReactElement {
       {status === 'failed' && isOnline && (
         <NoticeButton
           tone="warning"
-          label={t('common:tryAgain')}
+          label={t('unsent.send')}
           onPress={() => dispatch(submitUnsentTests())}
         />
       )}

@@ -74,7 +74,7 @@ test('describes the chart for screen readers', async () => {
   expect(
     await screen.findByLabelText(
       'Chart of 2 tests, from 29 Feb 2024 to 29 Aug 2024. Right eye: 0.9 at first, 0.6 most recently. ' +
-        'Left eye: 0.9 at first, 0.9 most recently. The referral range is 0.5 or lower.',
+        'Left eye: 0.9 at first, 0.9 most recently. 0.5 or lower is low for the age.',
     ),
   ).toBeOnTheScreen();
 });

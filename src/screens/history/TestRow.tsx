@@ -19,6 +19,10 @@ export function TestRow({ test }: { test: CompletedTest }): ReactElement {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const warningColor = colors.warning.foreground;
+  const warnings =
+    test.symptoms.length > 0
+      ? ([...test.warnings, 'symptoms'] as const)
+      : test.warnings;
   return (
     <View style={[layoutStyles.column, styles.row]}>
       <Touchable
@@ -36,7 +40,7 @@ export function TestRow({ test }: { test: CompletedTest }): ReactElement {
                 left: formatAcuity(test.leftAcuity),
               })}
             </AppText>
-            {test.warnings.length > 0 && (
+            {warnings.length > 0 && (
               <View style={styles.warnings}>
                 <Icon name="alert-outline" size={16} color={warningColor} />
                 <AppText
@@ -44,14 +48,12 @@ export function TestRow({ test }: { test: CompletedTest }): ReactElement {
                   color={warningColor}
                   style={layoutStyles.fill}
                 >
-                  {test.warnings
-                    .map(kind => t(`rowWarning.${kind}`))
-                    .join(' · ')}
+                  {warnings.map(kind => t(`rowWarning.${kind}`)).join(' · ')}
                 </AppText>
               </View>
             )}
           </View>
-          <OutcomeBadge outcome={test.outcome} />
+          <OutcomeBadge outcome={test.outcome} symptoms={test.symptoms} />
           <Icon name="chevron-right" size={20} color={colors.textSecondary} />
         </Card>
       </Touchable>

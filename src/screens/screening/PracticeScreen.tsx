@@ -11,7 +11,7 @@ import { Mascot } from '../../components/common/Mascot';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScrollContent } from '../../components/common/ScrollContent';
-import type { Direction } from '../../domain/optotype';
+import { type Direction, getAnswerRowCount } from '../../domain/optotype';
 import { BLANK_DURATION_MS } from '../../domain/screening/answers';
 import type { Answer } from '../../domain/screening/procedure';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -28,6 +28,7 @@ import { MuteButton } from './components/MuteButton';
 import { Optotype } from './components/Optotype';
 import { OwlMessage } from './components/OwlMessage';
 import { ProgressDots } from './components/ProgressDots';
+import { useDisplayMetrics } from './useDisplayMetrics';
 import { useSafeAreaSize } from './useSafeAreaSize';
 import { useSpokenGuidance } from './useSpokenGuidance';
 
@@ -35,7 +36,6 @@ import { useSpokenGuidance } from './useSpokenGuidance';
 const PRACTICE_DIRECTIONS: Direction[] = ['up', 'down', 'right', 'left'];
 const MISS_COUNT_FOR_ADVICE = 3;
 const SYMBOL_SIZE_PT = 100;
-const MIN_HEIGHT_FOR_THREE_ROWS = 720;
 
 /** An unscored round at arm's length. Unlike the test, it says whether an answer is right. */
 export function PracticeScreen({
@@ -46,7 +46,10 @@ export function PracticeScreen({
   const { t } = useTranslation('screening');
   const dispatch = useAppDispatch();
   const { feedback } = useDevice();
-  const { height } = useSafeAreaSize();
+  const safeAreaSize = useSafeAreaSize();
+  const { density } = useDisplayMetrics();
+  // The buttons are where the test will have them.
+  const rowCount = (density && getAnswerRowCount(safeAreaSize, density)) ?? 3;
   const [symbolIndex, setSymbolIndex] = useState(0);
   const [missCount, setMissCount] = useState(0);
   const [isBlank, setIsBlank] = useState(false);
@@ -90,10 +93,7 @@ export function PracticeScreen({
           <Button label={t('practice.finish')} onPress={navigation.goBack} />
         ) : (
           <View style={styles.pad}>
-            <AnswerPad
-              rowCount={height >= MIN_HEIGHT_FOR_THREE_ROWS ? 3 : 2}
-              onAnswer={handleAnswer}
-            />
+            <AnswerPad rowCount={rowCount} onAnswer={handleAnswer} />
           </View>
         )
       }

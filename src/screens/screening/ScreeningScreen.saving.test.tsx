@@ -15,7 +15,7 @@ import { endSession } from '../../shared/redux/sessionThunks';
 
 jest.useFakeTimers();
 
-const WAITING_TITLE = 'The result is waiting';
+const WAITING_TITLE = 'Answers not sent yet';
 const REFUSED_TITLE = 'This test couldn’t be scored';
 
 /** Finishes a test of ten trials, none of which reaches the server. */
@@ -42,11 +42,11 @@ test('the test is not completed while its trials cannot be saved', async () => {
   expect(getPostCount('/tests/test-1/complete')).toBe(0);
 });
 
-test('"Try again" saves the test and opens Result', async () => {
+test('"Send now" saves the test and opens Result', async () => {
   await finishUnsentTest();
   acceptTrials();
 
-  pressButton('Try again');
+  pressButton('Send now');
   await advanceTime(4000);
 
   expect(screen.getByTestId('acuity-R')).toBeOnTheScreen();
@@ -78,7 +78,7 @@ test('leaving does not abandon the test, and Home shows that it is waiting', asy
 
   await goHome();
 
-  expect(screen.getByTestId('child-card')).toHaveTextContent(/is waiting/);
+  expect(screen.getByTestId('child-card')).toHaveTextContent(/not sent yet/);
   expect(getPostCount('/tests/test-1/abandon')).toBe(0);
 });
 
@@ -114,7 +114,7 @@ test("a late test does not replace the child's newer result", async () => {
   acceptTrials();
   api.onGet('/children').networkError();
 
-  pressButton(/Try again/);
+  pressButton(/Send now/);
   await advanceTime(500);
 
   expect(getPostCount('/tests/test-1/complete')).toBe(1);

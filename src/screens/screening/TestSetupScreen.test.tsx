@@ -66,7 +66,7 @@ test('Continue waits for the checklist', async () => {
 
 test('Continue creates the test and opens Distance and Eye Check', async () => {
   await renderSetup({ child: buildChild({ wearsGlasses: true }) });
-  tickCheckbox(/Squinting/);
+  tickCheckbox(/Narrowing/);
 
   await submitSetup();
 
@@ -80,7 +80,7 @@ test('Continue creates the test and opens Distance and Eye Check', async () => {
       screenMethod: 'device',
     },
   ]);
-  expect(screen.getByText('Right eye first')).toBeOnTheScreen();
+  expect(screen.getByText('Testing the right eye')).toBeOnTheScreen();
 });
 
 test.each([

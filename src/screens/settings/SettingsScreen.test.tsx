@@ -57,7 +57,7 @@ test('explains that no cycle postpones the test after a Refer', async () => {
 
   await renderSettings({ children: [buildChild({ latestCompletedTest })] });
 
-  expect(screen.getByText(/stays one month later/)).toBeOnTheScreen();
+  expect(screen.getByText(/due after one month/)).toBeOnTheScreen();
 });
 
 test('links to the system settings when notifications were refused', async () => {

@@ -105,7 +105,7 @@ ENGLISH = ReportTexts(
     symptom_names={
         Symptom.EYE_TURN: "Eye turn",
         Symptom.WHITE_PUPIL: "White pupil",
-        Symptom.SQUINTING: "Squinting",
+        Symptom.SQUINTING: "Narrowing the eyes to see",
         Symptom.HEAD_TILT: "Head tilt",
     },
     no_symptoms="None reported",

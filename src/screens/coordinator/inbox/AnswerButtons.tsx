@@ -31,7 +31,7 @@ export function AnswerButtons({
   const isRequest = status === 'requested';
   const isConfirming = answers.confirmingId === id;
   return (
-    <View style={[layoutStyles.wrappingRow, styles.row]}>
+    <View style={[layoutStyles.wrappingRow, isRequest && styles.requestRow]}>
       <AppointmentButton
         appointment={appointment}
         variant={isRequest ? 'dangerText' : 'dangerOutline'}
@@ -65,7 +65,7 @@ export function AnswerButtons({
   );
 }
 
-// The margin lets the three English labels share one line of a card on a 360-point screen.
+// Decline has no outline here, so its padding can overhang. Three English labels then fit 360 points.
 const styles = StyleSheet.create({
-  row: { marginHorizontal: -spacing.xs, columnGap: 6 },
+  requestRow: { marginLeft: -spacing.sm, columnGap: 6 },
 });

@@ -56,7 +56,7 @@ export function InboxCard({
           <BadgeRow
             badge={
               status === 'requested' && test.outcome !== null ? (
-                <OutcomeBadge outcome={test.outcome} />
+                <OutcomeBadge outcome={test.outcome} symptoms={test.symptoms} />
               ) : (
                 <AppointmentStatusBadge status={status} />
               )

@@ -69,7 +69,7 @@ function PatternResult({
 export function WeeklyPatternScreen({
   navigation,
 }: ScreenProps<'WeeklyPattern'>): ReactElement {
-  const { t } = useTranslation(['coordinator', 'booking', 'common']);
+  const { t } = useTranslation(['coordinator', 'common']);
   const isOnline = useIsOnline();
   const [createWeeklySlots, { data: result, error, isLoading }] =
     useCreateWeeklySlotsMutation();
@@ -84,7 +84,7 @@ export function WeeklyPatternScreen({
     <>
       <ErrorNotice error={error} />
       {formState.isSubmitted && !validPattern && (
-        <FieldError message={t('booking:form.invalid')} />
+        <FieldError message={t('pattern.invalid')} />
       )}
       <Button
         label={

@@ -182,7 +182,8 @@ const useStyles = createThemedStyles(({ colors }) => {
     referralSwatch: {
       width: 12,
       height: 12,
-      borderRadius: 2,
+      borderTopWidth: 1,
+      borderColor: colors.danger.foreground,
       backgroundColor: colors.danger.background,
     },
     chart: {

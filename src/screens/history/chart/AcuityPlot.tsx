@@ -55,6 +55,16 @@ export function AcuityPlot({ layout }: { layout: ChartLayout }): ReactElement {
               antiAlias={false}
             />
           ))}
+          {layout.referralSegments.map(({ startTime, endTime, topAcuity }) => (
+            <Rect
+              key={startTime}
+              x={xScale(startTime)}
+              y={yScale(topAcuity)}
+              width={xScale(endTime) - xScale(startTime)}
+              height={1}
+              color={colors.danger.foreground}
+            />
+          ))}
           {ACUITY_TICKS.map(acuity => (
             <Rect
               key={acuity}

@@ -46,10 +46,9 @@ export function CompletedResult({
     latestTest && moment(latestTest.finishedAt).isAfter(test.finishedAt)
       ? latestTest
       : null;
-  const isNormal = test.outcome === 'normal';
-  const isSpecialistOffered = isInKorea && !isNormal;
-  const needsLocalDoctor =
-    !isInKorea && (!isNormal || test.symptoms.length > 0);
+  const needsDoctor = test.outcome !== 'normal' || test.symptoms.length > 0;
+  const isSpecialistOffered = isInKorea && needsDoctor;
+  const needsLocalDoctor = !isInKorea && needsDoctor;
 
   function openReport(): void {
     setIsReportOpen(true);
@@ -92,9 +91,7 @@ export function CompletedResult({
             />
           )}
           <Button
-            variant={
-              isSpecialistOffered || needsLocalDoctor ? 'outline' : 'primary'
-            }
+            variant={needsDoctor ? 'outline' : 'primary'}
             label={t('common:done')}
             onPress={() => navigation.dispatch(StackActions.popToTop())}
             style={layoutStyles.grow}

@@ -39,7 +39,7 @@ export function OutcomeCard({
   return (
     <Card>
       <View style={layoutStyles.row}>
-        <OutcomeBadge outcome={test.outcome} />
+        <OutcomeBadge outcome={test.outcome} symptoms={test.symptoms} />
         <AppText
           variant="caption"
           isSecondary
@@ -50,7 +50,7 @@ export function OutcomeCard({
           {t(test.withGlasses ? 'withGlasses' : 'withoutGlasses')}
         </AppText>
       </View>
-      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.6}>
+      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
         {title}
       </AppText>
       <AppText isSecondary>{findings}</AppText>

@@ -139,10 +139,18 @@ test('offers a retest after a Refer for the gap alone', async () => {
 test('adds advice and a clinic link for a symptom, and keeps the outcome', async () => {
   await renderResult({ symptoms: ['squinting'] });
 
-  expect(screen.getByText('Normal')).toBeOnTheScreen();
+  expect(screen.getByText('Acuity normal')).toBeOnTheScreen();
   expect(screen.getByText('Harin should see an eye doctor')).toBeOnTheScreen();
   expect(
     screen.getByRole('button', { name: 'Find a clinic' }),
+  ).toBeOnTheScreen();
+});
+
+test('offers a specialist for a symptom, although the acuity is normal', async () => {
+  await renderResult({ symptoms: ['eyeTurn'] });
+
+  expect(
+    screen.getByRole('button', { name: 'Find a specialist' }),
   ).toBeOnTheScreen();
 });
 

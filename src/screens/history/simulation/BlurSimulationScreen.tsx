@@ -53,7 +53,9 @@ export function BlurSimulationScreen({
               <View accessible style={styles.caption}>
                 <EyeLabel eye={eye} />
                 <AppText variant="heading">
-                  {mode === 'clear' ? t('clear') : formatAcuity(acuity)}
+                  {mode === 'clear'
+                    ? t('comparison', { acuity: formatAcuity(acuity) })
+                    : formatAcuity(acuity)}
                 </AppText>
               </View>
               <BlurredClassroom

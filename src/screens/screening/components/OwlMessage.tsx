@@ -88,7 +88,12 @@ export function OwlMessage({
           <Mascot size={isCelebrating ? 156 : 200} coveredSide={coveredSide} />
         </Animated.View>
       </View>
-      <AppText role="heading" variant="headline" align="center">
+      <AppText
+        role="heading"
+        variant="headline"
+        align="center"
+        maxFontSizeMultiplier={1.4}
+      >
         {title}
       </AppText>
       <AppText isSecondary align="center">

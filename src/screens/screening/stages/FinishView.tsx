@@ -32,7 +32,7 @@ export function FinishView({
   testId,
   onFinish,
 }: FinishViewProps): ReactElement {
-  const { t } = useTranslation(['screening', 'common']);
+  const { t } = useTranslation('screening');
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const status = useAppSelector(state => selectSubmissionStatus(state, testId));
@@ -67,11 +67,10 @@ export function FinishView({
       footer={
         isUnsent ? (
           <>
-            <UnsentTestNotice isAlert isRefused={status === 'refused'} />
             {status === 'failed' && isOnline && (
               <Button
-                label={t('common:tryAgain')}
-                icon="refresh"
+                label={t('unsent.send')}
+                icon="send-outline"
                 onPress={() => dispatch(submitUnsentTests())}
               />
             )}
@@ -88,6 +87,9 @@ export function FinishView({
       }
     >
       <ScrollContent>
+        {isUnsent && (
+          <UnsentTestNotice isAlert isRefused={status === 'refused'} />
+        )}
         <OwlMessage
           isCelebrating
           title={t('finish.title')}

@@ -25,8 +25,8 @@ export function AccountSection({ user }: { user: User }): ReactElement {
         <View accessible style={rowStyles.row}>
           <RowLabel
             icon="account-outline"
-            label={user.email}
-            description={
+            description={user.email}
+            label={
               user.clinic
                 ? t('role.coordinator', { clinic: user.clinic.name })
                 : t('role.guardian')

@@ -54,7 +54,7 @@ export function ChildSettingsCard({ child }: { child: Child }): ReactElement {
         <View
           role="radiogroup"
           aria-label={t('cycle.label', { name })}
-          style={[layoutStyles.wrappingRow, styles.options]}
+          style={layoutStyles.wrappingRow}
         >
           {CYCLE_MONTHS.map(months => (
             <View key={months} style={layoutStyles.grow}>
@@ -94,7 +94,5 @@ export function ChildSettingsCard({ child }: { child: Child }): ReactElement {
 
 const styles = StyleSheet.create({
   cycle: { gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.lg },
-  // The margin lets the three English labels share one line on a 360-point screen.
-  options: { marginHorizontal: -spacing.xs, columnGap: spacing.xs },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });
