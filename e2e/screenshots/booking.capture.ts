@@ -231,11 +231,15 @@ test('Appointments', async ({
   await captureScreen('reject-sheet');
   await page.keyboard.press('Escape');
 
-  await page
-    .getByRole('button', {
-      name: new RegExp(`${t('booking:appointments.cancel')}:.*11:30`),
-    })
-    .click();
+  const cancelButton = page.getByRole('button', {
+    name: new RegExp(`${t('booking:appointments.cancel')}:.*11:30`),
+  });
+  // The list renders only the cards near the viewport.
+  await expect(async () => {
+    await page.mouse.move(100, 400);
+    await page.mouse.wheel(0, 400);
+    await cancelButton.click({ timeout: 1000 });
+  }).toPass();
   await expect(page.getByText(t('booking:cancelSheet.title'))).toBeVisible();
   await captureScreen('cancel-sheet');
   await page.keyboard.press('Escape');

@@ -21,7 +21,7 @@ export function OutcomeBadge({
 }: OutcomeBadgeProps): ReactElement {
   const { t } = useTranslation();
   if (outcome === 'normal' && symptoms.length > 0) {
-    return <StatusBadge label={t('normalWithSymptoms')} tone="info" />;
+    return <StatusBadge label={t('normalWithSymptoms')} tone="neutral" />;
   }
   return (
     <StatusBadge

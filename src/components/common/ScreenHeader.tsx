@@ -76,5 +76,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.xs,
   },
   side: { minWidth: sizes.touchTarget, flexDirection: 'row' },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, marginVertical: spacing.sm },
 }));

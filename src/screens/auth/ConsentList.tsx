@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ChoiceRow } from '../../components/common/ChoiceRow';
 import { Divider } from '../../components/common/Divider';
 import { FieldError } from '../../components/common/Field';
 import { LinkRow } from '../../components/common/LinkRow';
-import { spacing } from '../../styles/tokens';
 import type { Consents } from './consents';
 
 interface ConsentListProps {
@@ -25,6 +24,7 @@ export function ConsentList({
   const navigation = useNavigation();
   return (
     <View>
+      {hasError && <FieldError message={t('consent.required')} />}
       {(['personalData', 'healthData'] as const).map(kind => (
         <ChoiceRow
           key={kind}
@@ -33,11 +33,6 @@ export function ConsentList({
           onPress={() => onChange({ ...consents, [kind]: !consents[kind] })}
         />
       ))}
-      {hasError && (
-        <View style={styles.error}>
-          <FieldError message={t('consent.required')} />
-        </View>
-      )}
       <Divider />
       <LinkRow
         icon="shield-lock-outline"
@@ -47,5 +42,3 @@ export function ConsentList({
     </View>
   );
 }
-
-const styles = StyleSheet.create({ error: { paddingBottom: spacing.md } });

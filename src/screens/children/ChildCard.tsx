@@ -35,7 +35,7 @@ export function ChildCard({ child }: { child: Child }): ReactElement {
       <View style={styles.identity}>
         <Avatar id={childId} name={name} />
         <View style={layoutStyles.fill}>
-          <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
+          <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.6}>
             {name}
           </AppText>
           <AppText variant="caption" isSecondary>

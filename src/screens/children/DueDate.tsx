@@ -42,14 +42,16 @@ export function DueDate({ child }: { child: Child }): ReactElement {
   const { colors } = useTheme();
   const { text, isOverdue } = describeDueDate(t, child);
   const test = child.latestCompletedTest;
-  const isRetestOffered =
+  // After a Refer, the due date is the follow-up itself.
+  const isRetestAdvised =
     test !== null &&
     isCompletedTest(test) &&
+    test.outcome !== 'refer' &&
     interpretTest(test).isRetestOffered;
   return (
     <View accessible style={layoutStyles.grow}>
       <AppText variant="caption" isSecondary>
-        {t(isRetestOffered ? 'card.nextRoutineTest' : 'card.nextTest')}
+        {t(isRetestAdvised ? 'card.nextRoutineTest' : 'card.nextTest')}
       </AppText>
       <AppText
         variant="captionStrong"
