@@ -9,8 +9,8 @@ from numpy.random import Generator
 from torch import Tensor
 
 from chorong.frame_analysis.crops import EYE_LAYOUT, FACE_LAYOUT, Alignment, extract_crop
-from chorong.frame_analysis.networks import NOMINAL_PUPILS
 from training.synthesis.canvas import Array, rotate_points
+from training.synthesis.portraits import MIRRORED_ROWS, PUPILS
 
 BATCH_SIZE = 128
 Batch = dict[str, Tensor]
@@ -38,18 +38,18 @@ def draw_face_batch(rng: Generator, samples: SampleSet) -> Batch:
         is_mirrored = bool(rng.integers(2))
         # The first pass starts from the detector's keypoints, the later ones from an estimate.
         severity = 2.2 if rng.random() < 0.3 else 1.0
-        exact = Alignment.from_pupils(label["pupils"].astype(float))
+        exact = Alignment.from_pupils(label["landmarks"][PUPILS].astype(float))
         alignment = Alignment(
             exact.origin + rng.normal(0, 0.07 * severity * exact.ipd_px, 2),
             _perturb_axis(rng, exact.x_axis, severity),
             is_mirrored,
         )
         direction = -1 if is_mirrored else 1
-        pupils = alignment.convert_from_image(label["pupils"][::direction])
+        landmarks = label["landmarks"][MIRRORED_ROWS] if is_mirrored else label["landmarks"]
         rows.append(
             {
                 "crop": extract_crop(image, alignment, FACE_LAYOUT),
-                "pupil_offsets": (pupils - NOMINAL_PUPILS).ravel(),
+                "landmarks": alignment.convert_from_image(landmarks),
                 "log_frontal_ipd": np.log(label["frontal_ipd_px"] / alignment.ipd_px),
                 "yaw_radians": np.radians(label["yaw"]) * direction,
                 "coverage": label["coverage"][::direction],
@@ -65,8 +65,8 @@ def draw_eye_batch(rng: Generator, samples: SampleSet) -> Batch:
         image, label = samples.draw_sample(rng)
         if not label["is_face"]:
             continue
-        exact = Alignment.from_pupils(label["pupils"].astype(float))
-        for eye_index, pupil in enumerate(label["pupils"]):
+        exact = Alignment.from_pupils(label["landmarks"][PUPILS].astype(float))
+        for eye_index, pupil in enumerate(label["landmarks"][PUPILS]):
             offset_sigma = 0.12 if rng.random() < 0.15 else 0.05
             alignment = Alignment(
                 pupil + rng.normal(0, offset_sigma * exact.ipd_px, 2),
@@ -76,7 +76,7 @@ def draw_eye_batch(rng: Generator, samples: SampleSet) -> Batch:
             rows.append(
                 {
                     "crop": extract_crop(image, alignment, EYE_LAYOUT),
-                    "pupil_offset": alignment.convert_from_image(pupil),
+                    "landmarks": alignment.convert_from_image(pupil[None]),
                     "coverage": label["coverage"][eye_index],
                 }
             )

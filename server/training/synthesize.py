@@ -20,7 +20,7 @@ def main() -> None:
     parser.add_argument("faces_directory", type=Path)
     parser.add_argument("output_directory", type=Path)
     parser.add_argument("--first-seed", type=int, default=0, help="shard n uses first_seed + n")
-    parser.add_argument("--shard-count", type=int, default=20)
+    parser.add_argument("--shard-count", type=int, default=40)
     parser.add_argument("--negatives", action="store_true", help="mine false positives instead")
     arguments = parser.parse_args()
 

@@ -7,30 +7,30 @@ import cv2
 import numpy as np
 import onnx
 import torch
+from torch import nn
 
-from training.architectures import CropNetwork, create_eye_network, create_face_network
+from training.architectures import EyeModel, FaceModel
 from training.batches import SampleSet, draw_eye_batch, draw_face_batch
 from training.losses import compute_eye_losses, compute_face_losses
 from training.muon import Muon
 from training.optimization import minimize_losses
 
 TASKS = {
-    "face": (create_face_network, draw_face_batch, compute_face_losses),
-    "eye": (create_eye_network, draw_eye_batch, compute_eye_losses),
+    "face": (FaceModel, draw_face_batch, compute_face_losses),
+    "eye": (EyeModel, draw_eye_batch, compute_eye_losses),
 }
 
 
-def train_network(task: str, samples: SampleSet, step_count: int, seed: int) -> CropNetwork:
-    create_network, draw_batch, compute_losses = TASKS[task]
+def train_network(task: str, samples: SampleSet, step_count: int, seed: int) -> nn.Module:
+    model_class, draw_batch, compute_losses = TASKS[task]
     torch.manual_seed(seed)
     rng = np.random.default_rng(seed)
-    network = create_network().to(memory_format=torch.channels_last)
-    matrices = [weight for weight in network.body.parameters() if weight.ndim > 1]
-    vectors = [weight for weight in network.body.parameters() if weight.ndim == 1]
-    optimizers = [
-        Muon(matrices, lr=0.02, weight_decay=0.03),
-        torch.optim.Adam([*vectors, *network.head.parameters()], lr=0.003),
-    ]
+    typical_landmarks = draw_batch(rng, samples)["landmarks"].median(0).values
+    network = model_class(typical_landmarks).to(memory_format=torch.channels_last)
+    matrices, others = [], []
+    for name, weight in network.named_parameters():
+        (matrices if weight.ndim > 1 and "_head." not in name else others).append(weight)
+    optimizers = [Muon(matrices, lr=0.012, weight_decay=0.03), torch.optim.Adam(others, lr=0.003)]
 
     def compute_batch_losses() -> dict[str, torch.Tensor]:
         batch = draw_batch(rng, samples)
@@ -40,8 +40,8 @@ def train_network(task: str, samples: SampleSet, step_count: int, seed: int) -> 
     return network.to(memory_format=torch.contiguous_format).eval()
 
 
-def export_network(network: CropNetwork, output_path: Path) -> None:
-    example = torch.zeros(1, 3, network.crop_size, network.crop_size)
+def export_network(network: nn.Module, output_path: Path) -> None:
+    example = torch.zeros(1, 3, network.layout.size, network.layout.size)
     model = torch.onnx.export(network, (example,), verbose=False).model_proto
     # The exporter's metadata holds stack traces with local paths.
     for entry in [model.graph, *model.graph.node, *model.graph.value_info]:

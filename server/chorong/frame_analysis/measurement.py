@@ -15,10 +15,9 @@ EYE_RADIUS_PER_IPD = 0.3
 # The networks were trained on faces no larger than this.
 MAX_WORKING_IPD_PX = 36
 REGION_RADIUS_PER_BOX_SIZE = 1.5
-ALIGNMENT_PASS_COUNT = 2
 MIN_CANDIDATE_PROBABILITY = 0.3
-# (scale, is_mirrored) of the views whose estimates are averaged.
-FINAL_VIEWS = ((0.97, False), (0.97, True), (1.03, False), (1.03, True))
+# Below 1, which magnifies the face in the crops that are measured.
+FINAL_VIEW_SCALE = 0.95
 
 
 class FaceMeasurer:
@@ -47,14 +46,13 @@ class FaceMeasurer:
 
         eye_line = Alignment.from_pupils((detection.eyes - region_origin + 0.5) * scale - 0.5)
         alignment = replace(eye_line, x_axis=eye_line.x_axis * ipd_px * scale / eye_line.ipd_px)
-        for _ in range(ALIGNMENT_PASS_COUNT):
-            face = self._face_network.estimate_face(region, [alignment])
-            if face.face_probability < MIN_CANDIDATE_PROBABILITY:
-                return None
-            alignment = Alignment.from_pupils(face.pupils)
+        face = self._face_network.estimate_face(region, [alignment])
+        if face.face_probability < MIN_CANDIDATE_PROBABILITY:
+            return None
+        alignment = Alignment.from_pupils(face.pupils)
         views = [
-            Alignment(alignment.origin, alignment.x_axis * view_scale, is_mirrored)
-            for view_scale, is_mirrored in FINAL_VIEWS
+            Alignment(alignment.origin, alignment.x_axis * FINAL_VIEW_SCALE, is_mirrored)
+            for is_mirrored in (False, True)
         ]
         face = self._face_network.estimate_face(region, views)
         eyes = self._eye_network.estimate_eyes(region, face.pupils)

@@ -22,22 +22,22 @@ MODEL_DIRECTORY = Path(__file__).parent / "model_files"
 class FaceColumns:
     """Lengths are in units of the crop's nominal IPD; the eye on the crop's left is first."""
 
-    PUPIL_OFFSETS = slice(0, 4)
-    LOG_FRONTAL_IPD = 4
-    YAW_RADIANS = 5
-    LOG_IPD_ERROR = 6
-    FACE_LOGIT = 7
-    COVERED_LOGITS = slice(8, 10)
-    COUNT = 10
+    LOG_FRONTAL_IPD = 0
+    YAW_RADIANS = 1
+    LOG_IPD_ERROR = 2
+    FACE_LOGIT = 3
+    COVERED_LOGITS = slice(4, 6)
+    SCALAR_COUNT = 6
+    # The landmarks' (x, y), of which the first two are the pupils.
+    LANDMARKS = slice(6, None)
+    PUPILS = slice(6, 10)
 
 
 class EyeColumns:
-    PUPIL_OFFSET = slice(0, 2)
-    COVERED_LOGIT = 2
-    COUNT = 3
+    COVERED_LOGIT = 0
+    PUPIL = slice(1, 3)
 
 
-NOMINAL_PUPILS = np.array([(-0.5, 0.0), (0.5, 0.0)])
 EYE_VIEW_SCALES = (0.9, 1.05)
 
 
@@ -78,8 +78,7 @@ class FaceNetwork:
         outputs = _run_network(self._network, image, alignments, FACE_LAYOUT)
         pupils = []
         for alignment, output in zip(alignments, outputs, strict=True):
-            offsets = output[FaceColumns.PUPIL_OFFSETS].reshape(2, 2)
-            crop_pupils = alignment.convert_to_image(NOMINAL_PUPILS + offsets)
+            crop_pupils = alignment.convert_to_image(output[FaceColumns.PUPILS].reshape(2, 2))
             pupils.append(crop_pupils[::-1] if alignment.is_mirrored else crop_pupils)
             output[FaceColumns.LOG_FRONTAL_IPD] += np.log(alignment.ipd_px)
             if alignment.is_mirrored:
@@ -110,7 +109,7 @@ class EyeNetwork:
         for pupil, is_mirrored in zip(pupils, (False, True), strict=True):
             views = [Alignment(pupil, x_axis * scale, is_mirrored) for scale in EYE_VIEW_SCALES]
             outputs = _run_network(self._network, image, views, EYE_LAYOUT)
-            offsets = outputs[:, EyeColumns.PUPIL_OFFSET]
+            offsets = outputs[:, EyeColumns.PUPIL]
             positions = [
                 view.convert_to_image(offset) for view, offset in zip(views, offsets, strict=True)
             ]

@@ -87,6 +87,20 @@ def draw_irregular_object(rng: Generator, canvas: Canvas) -> CoverShape:
     return shape
 
 
+def draw_compound_object(rng: Generator, canvas: Canvas) -> CoverShape:
+    """Overlapping tubes and plates, whose inner edges can resemble an eye's."""
+    shape = create_empty_shape(canvas)
+    center = LEFT_PUPIL + rng.normal((0.15, 0.05), 0.08)
+    for _ in range(rng.integers(2, 7)):
+        ends = center + rng.normal((0.1, 0.1), (0.25, 0.45), (2, 2))
+        if rng.random() < 0.7:
+            _draw_limb(rng, canvas, shape, ends, rng.uniform(0.15, 0.9), rng.uniform(0.05, 0.7))
+        else:
+            outline = create_superellipse(*rng.uniform(0.08, 0.5, 2), rng.uniform(1.2, 5))
+            _draw_plate(rng, canvas, shape, rotate_points(outline, rng.uniform(0, 180)), ends[0])
+    return shape
+
+
 def draw_plush_toy(rng: Generator, canvas: Canvas) -> CoverShape:
     shape = create_empty_shape(canvas)
     center = LEFT_PUPIL + rng.normal((0.15, 0.05), 0.07)

@@ -46,6 +46,7 @@ TRAINING_STYLES = {
     "spoon": CoverStyle(cover_shapes.draw_spoon, textures.create_plain_texture),
     "paper": CoverStyle(cover_shapes.draw_paper, textures.create_any_texture),
     "irregular object": CoverStyle(cover_shapes.draw_irregular_object, textures.create_any_texture),
+    "compound object": CoverStyle(cover_shapes.draw_compound_object, textures.create_any_texture),
 }
 _create_held_out_photo = partial(
     textures.create_photo_texture, photo_names=textures.HELD_OUT_PHOTOS

@@ -21,7 +21,7 @@ from training.synthesis.geometry import (
     project_landmarks,
     warp_portrait,
 )
-from training.synthesis.portraits import MOUTH_CORNERS, PUPILS, Portrait
+from training.synthesis.portraits import LANDMARK_COUNT, MOUTH_CORNERS, PUPILS, Portrait
 
 
 @dataclass(frozen=True)
@@ -40,10 +40,10 @@ class HeadOptions:
 
 @dataclass(frozen=True)
 class Head:
-    """pupils (face coordinates) and coverage list the subject's right eye first."""
+    """landmarks has the rows of Portrait.landmarks; coverage lists the right eye first."""
 
     image: Array
-    pupils: Array
+    landmarks: Array
     coverage: tuple[float, float]
 
 
@@ -98,4 +98,4 @@ def render_head(
     right_coverage, left_coverage = (
         measure_coverage(cover_mask, canvas, pupil) for pupil in pupils
     )
-    return Head(image, pupils, (right_coverage, left_coverage))
+    return Head(image, points[:LANDMARK_COUNT], (right_coverage, left_coverage))

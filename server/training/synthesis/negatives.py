@@ -7,11 +7,15 @@ from numpy.random import Generator
 
 from chorong.frame_analysis.detection import FaceDetector, extract_square
 from chorong.frame_analysis.measurement import IPD_PER_BOX_SIZE
-from chorong.frame_analysis.networks import NOMINAL_PUPILS
 from training.synthesis.canvas import Array, convert_to_bytes, convert_to_float
-from training.synthesis.heads import Head
 from training.synthesis.rooms import render_room
-from training.synthesis.samples import CAPTURES_PER_HEAD, LABEL_TYPE, SAMPLE_CANVAS, capture_head
+from training.synthesis.samples import (
+    CAPTURES_PER_HEAD,
+    LABEL_TYPE,
+    SAMPLE_CANVAS,
+    capture_head,
+    create_faceless_head,
+)
 from training.synthesis.textures import TRAINING_PHOTOS, crop_photo
 
 ROOM_SIZE = (448, 448)
@@ -36,7 +40,7 @@ def generate_negatives(rng: Generator) -> Iterator[tuple[bytes, Array]]:
             )
             side = round(ipd_px * (SAMPLE_CANVAS.right - SAMPLE_CANVAS.left))
             image = convert_to_float(extract_square(pixels, np.rint(top_left), side))
-            head = Head(image, NOMINAL_PUPILS, (0.5, 0.5))
+            head = create_faceless_head(image)
             for _ in range(CAPTURES_PER_HEAD):
-                jpeg, pupils, frontal_ipd_px = capture_head(rng, head)
-                yield jpeg, np.array((pupils, frontal_ipd_px, 0, head.coverage, False), LABEL_TYPE)
+                jpeg, landmarks, ipd_px = capture_head(rng, head)
+                yield jpeg, np.array((landmarks, ipd_px, 0, head.coverage, False), LABEL_TYPE)

@@ -8,7 +8,7 @@ from numpy.random import Generator
 
 from training.synthesis.canvas import Array, Canvas, blend_images, convert_to_float
 from training.synthesis.heads import HeadOptions, render_head
-from training.synthesis.portraits import Portrait
+from training.synthesis.portraits import PUPILS, Portrait
 from training.synthesis.textures import create_any_texture
 
 PERSON_EXTENT = (-3.2, -2.8, 3.2, 6.0)
@@ -54,5 +54,5 @@ def draw_person(
     cv2.warpAffine(
         filtered, to_image, image.shape[1::-1], dst=image, borderMode=cv2.BORDER_TRANSPARENT
     )
-    pupils = (canvas.convert_to_pixels(head.pupils) + shift) @ to_image[:, :2].T + to_image[:, 2]
-    return pupils, head.coverage
+    pupils = canvas.convert_to_pixels(head.landmarks[PUPILS]) + shift
+    return pupils @ to_image[:, :2].T + to_image[:, 2], head.coverage

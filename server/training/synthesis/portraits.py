@@ -32,9 +32,8 @@ MOUTH_CORNERS = slice(6, 8)
 UPPER_OUTLINE = slice(18, 28)
 OUTLINE = slice(18, 32)
 PAIRED_ROW_COUNT = 2 + 2 * len(VERTEX_PAIRS)
-MIRRORED_ROWS = [row ^ 1 for row in range(PAIRED_ROW_COUNT)] + [
-    PAIRED_ROW_COUNT + index for index in range(len(MIDLINE_VERTICES))
-]
+LANDMARK_COUNT = PAIRED_ROW_COUNT + len(MIDLINE_VERTICES)
+MIRRORED_ROWS = [row ^ 1 if row < PAIRED_ROW_COUNT else row for row in range(LANDMARK_COUNT)]
 DARK_SKIN_MAX_LUMA = 0.45
 
 
@@ -76,9 +75,17 @@ def get_split(skin_luma_rank: int) -> Split:
 
 
 def mirror_portrait(portrait: Portrait) -> Portrait:
+    pixels = _mirror_pixels(portrait.pixels)
+    return Portrait(pixels, portrait.canvas, mirror_landmarks(portrait.landmarks))
+
+
+def mirror_landmarks(landmarks: Array) -> Array:
+    return np.asarray(landmarks[MIRRORED_ROWS] * (-1, 1, 1))
+
+
+def _mirror_pixels(pixels: Array) -> Array:
     # Column 0 is at canvas.left but the last column is one pixel short of canvas.right.
-    pixels = np.roll(portrait.pixels[:, ::-1], 1, axis=1)
-    return Portrait(pixels, portrait.canvas, portrait.landmarks[MIRRORED_ROWS] * (-1, 1, 1))
+    return np.roll(pixels[:, ::-1], 1, axis=1)
 
 
 def _load_portrait(directory: Path, row: dict[str, str], face_mesh: cv2.dnn.Net) -> Portrait:
@@ -92,8 +99,11 @@ def _load_portrait(directory: Path, row: dict[str, str], face_mesh: cv2.dnn.Net)
     mesh_input = _align_photo(
         cv2.GaussianBlur(np.asarray(photo), (0, 0), 0.8), pupils, FACE_MESH_CANVAS
     )
-    landmarks = _find_landmarks(mesh_input, face_mesh)
-    return Portrait(_align_photo(rgba, pupils, PORTRAIT_CANVAS), PORTRAIT_CANVAS, landmarks)
+    # The face mesh has a lateral bias, which would pass for facial asymmetry; mirroring cancels it.
+    direct = _find_landmarks(mesh_input, face_mesh)
+    mirrored = mirror_landmarks(_find_landmarks(_mirror_pixels(mesh_input), face_mesh))
+    pixels = _align_photo(rgba, pupils, PORTRAIT_CANVAS)
+    return Portrait(pixels, PORTRAIT_CANVAS, (direct + mirrored) / 2)
 
 
 def _align_photo(photo: Array, pupils: Array, canvas: Canvas) -> Array:

@@ -17,14 +17,15 @@ from training.synthesis.covers import (
 )
 from training.synthesis.heads import Head, HeadOptions, render_head
 from training.synthesis.identities import IdentityGenerator
-from training.synthesis.portraits import Portrait
+from training.synthesis.portraits import LANDMARK_COUNT, Portrait
 from training.synthesis.textures import create_any_texture, create_plain_texture
 
 SAMPLE_CANVAS = Canvas(pixels_per_ipd=42, left=-2, top=-1.6, right=2, bottom=2.4)
 CAPTURES_PER_HEAD = 2
+NOMINAL_PUPILS = np.array([(-0.5, 0.0), (0.5, 0.0)])
 LABEL_TYPE = np.dtype(
     [
-        ("pupils", np.float32, (2, 2)),
+        ("landmarks", np.float32, (LANDMARK_COUNT, 2)),
         ("frontal_ipd_px", np.float32),
         ("yaw", np.float32),
         ("coverage", np.float32, (2,)),
@@ -32,14 +33,15 @@ LABEL_TYPE = np.dtype(
     ]
 )
 STYLE_PROBABILITIES = {
-    "hand": 0.33,
+    "hand": 0.31,
     "fist": 0.08,
     "plain patch": 0.1,
     "skin-tone patch": 0.06,
-    "patterned patch": 0.19,
+    "patterned patch": 0.17,
     "spoon": 0.08,
     "paper": 0.07,
-    "irregular object": 0.09,
+    "irregular object": 0.07,
+    "compound object": 0.06,
 }
 # The placements on a first, random eye and on the other eye.
 PLACEMENT_PROBABILITIES: dict[tuple[Placement, ...], float] = {
@@ -69,8 +71,9 @@ def generate_samples(
         else:
             head = _render_clutter(rng, identity[0])
         for _ in range(CAPTURES_PER_HEAD):
-            jpeg, pupils, ipd_px = capture_head(rng, head)
-            yield jpeg, np.array((pupils, ipd_px, options.yaw, head.coverage, is_face), LABEL_TYPE)
+            jpeg, landmarks, ipd_px = capture_head(rng, head)
+            label = (landmarks, ipd_px, options.yaw, head.coverage, is_face)
+            yield jpeg, np.array(label, LABEL_TYPE)
 
 
 def _generate_cover(rng: Generator, eye_index: int, placement: Placement) -> Cover:
@@ -102,17 +105,21 @@ def generate_head_options(rng: Generator) -> HeadOptions:
 def _render_clutter(rng: Generator, portrait: Portrait) -> Head:
     """Render hands and objects, but no face, as the detector's false positives show."""
     image = create_any_texture(rng, SAMPLE_CANVAS)
-    pupils = np.array([(-0.5, 0), (0.5, 0)])
     for _ in range(rng.integers(0, 5)):
         cover = _generate_cover(rng, int(rng.integers(2)), "covering")
-        shape = place_cover(rng, SAMPLE_CANVAS, cover, pupils + rng.normal((0, 0.3), 0.6))
+        shape = place_cover(rng, SAMPLE_CANVAS, cover, NOMINAL_PUPILS + rng.normal((0, 0.3), 0.6))
         texture = create_cover_texture(rng, SAMPLE_CANVAS, cover, portrait)
         image = paint_cover(rng, SAMPLE_CANVAS, image, shape, texture)
-    return Head(image, pupils, (0.5, 0.5))
+    return create_faceless_head(image)
+
+
+def create_faceless_head(image: Array) -> Head:
+    """Its pupils only position the crop; no loss reads its landmarks or coverage."""
+    return Head(image, np.resize(NOMINAL_PUPILS, (LANDMARK_COUNT, 2)), (0.5, 0.5))
 
 
 def capture_head(rng: Generator, head: Head) -> tuple[bytes, Array, float]:
-    """Return a JPEG at a random resolution, its pupil positions and its frontal IPD."""
+    """Return a JPEG at a random resolution, its landmarks and its frontal IPD."""
     source_size = SAMPLE_CANVAS.size[0]
     size = round(source_size * min(1, max(0.25, rng.lognormal(np.log(0.58), 0.33))))
     scale = size / source_size
@@ -129,7 +136,7 @@ def capture_head(rng: Generator, head: Head) -> tuple[bytes, Array, float]:
         defocus_sigma_px=rng.uniform(0.2, 0.7) if rng.random() < 0.8 else rng.uniform(0.6, 1.1),
         motion_blur_px=rng.uniform(0.05, 0.25) * ipd_px if rng.random() < 0.15 else 0,
         veiling_glare=max(0, rng.uniform(-0.3, 0.15)),
-        jpeg_quality=int(rng.integers(55, 96)),
+        jpeg_quality=int(rng.integers(35, 70) if rng.random() < 0.2 else rng.integers(70, 96)),
     )
-    pupils = (SAMPLE_CANVAS.convert_to_pixels(head.pupils) + 0.5) * scale - 0.5
-    return capture_jpeg(rng, image, options), pupils, ipd_px
+    landmarks = (SAMPLE_CANVAS.convert_to_pixels(head.landmarks) + 0.5) * scale - 0.5
+    return capture_jpeg(rng, image, options), landmarks, ipd_px

@@ -1,10 +1,9 @@
 import numpy as np
 import pytest
 
-from chorong.frame_analysis.networks import NOMINAL_PUPILS
 from training.synthesis.canvas import create_superellipse
 from training.synthesis.covers import HELD_OUT_STYLES, STYLES, Cover, measure_coverage, place_cover
-from training.synthesis.samples import SAMPLE_CANVAS, STYLE_PROBABILITIES
+from training.synthesis.samples import NOMINAL_PUPILS, SAMPLE_CANVAS, STYLE_PROBABILITIES
 
 
 def measure_both_eyes(cover):
