@@ -73,7 +73,7 @@ test('an API outage and lost responses lose and double no answer', async ({
   await flow.testEye('R', 0.2);
   await flow.switchEye();
   await flow.testEye('L', 0.1);
-  await flow.getButton('Try again').click();
+  await flow.getButton('Send now').click();
 
   await expect(page.getByTestId('acuity-R')).toHaveText('0.2');
   const { data } = await guardian.api.get(`/tests/${testId}`);
