@@ -27,9 +27,8 @@ class PublicView(APIView):
         return "Bearer"
 
 
+# Lists with serialize_output(). A docstring here would become each route's OpenAPI description.
 class ListView(ListAPIView[ModelT]):
-    """A page of get_queryset(), represented with serialize_output()."""
-
     def list(self, request: Request, *args: Any, **kwargs: Any) -> Response:
         serializer_class = self.get_serializer_class()
         page = self.paginate_queryset(self.get_queryset()) or []

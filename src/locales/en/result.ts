@@ -17,7 +17,7 @@ export const result = {
       'The left eye sees less clearly than expected at age\u00A0{{age}}.',
     bothEyesLow:
       'Both eyes see less clearly than expected at age\u00A0{{age}}.',
-    gap: 'One eye sees less clearly than the other.',
+    gap: 'One eye is weaker than the other.',
     rightEyeBorderline:
       'The right eye is just below the expected range at age\u00A0{{age}}.',
     leftEyeBorderline:

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { DashPathEffect, Path, Rect } from 'react-native-skia';
 import {
   CartesianChart,
@@ -44,27 +44,24 @@ export function AcuityPlot({ layout }: { layout: ChartLayout }): ReactElement {
     >
       {({ points, xScale, yScale, chartBounds }) => (
         <>
-          {layout.referralSegments.map(({ startTime, endTime, topAcuity }) => (
-            <Rect
-              key={startTime}
-              x={xScale(startTime)}
-              y={yScale(topAcuity)}
-              width={xScale(endTime) - xScale(startTime)}
-              height={chartBounds.bottom - yScale(topAcuity)}
-              color={colors.danger.background}
-              antiAlias={false}
-            />
-          ))}
-          {layout.referralSegments.map(({ startTime, endTime, topAcuity }) => (
-            <Rect
-              key={startTime}
-              x={xScale(startTime)}
-              y={yScale(topAcuity)}
-              width={xScale(endTime) - xScale(startTime)}
-              height={1}
-              color={colors.danger.foreground}
-            />
-          ))}
+          {layout.referralSegments.map(({ startTime, endTime, topAcuity }) => {
+            const top = {
+              x: xScale(startTime),
+              y: yScale(topAcuity),
+              width: xScale(endTime) - xScale(startTime),
+            };
+            return (
+              <Fragment key={startTime}>
+                <Rect
+                  {...top}
+                  height={chartBounds.bottom - top.y}
+                  color={colors.danger.background}
+                  antiAlias={false}
+                />
+                <Rect {...top} height={1} color={colors.danger.foreground} />
+              </Fragment>
+            );
+          })}
           {ACUITY_TICKS.map(acuity => (
             <Rect
               key={acuity}
