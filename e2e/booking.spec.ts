@@ -8,7 +8,7 @@ import { getButton, getVisibleText } from './support/locators';
 async function openBookingForm(page: Page, time: string): Promise<void> {
   await getButton(page, 'Find a clinic').click();
   await getSlotChip(page, time).click();
-  await getButton(page, /^Request /).click();
+  await getButton(page, /^Request: /).click();
 }
 
 test('Acceptance check 8: Outside Korea', async ({ page, phone, seed }) => {
@@ -90,7 +90,7 @@ test('a request from Result takes five taps when no district is set', async ({
   await getButton(page, 'Find a specialist').click();
   await page.getByText('Gangnam-gu').click();
   await getSlotChip(page, '10:00').click();
-  await getButton(page, /^Request /).click();
+  await getButton(page, /^Request: /).click();
   await getButton(page, 'Agree and send request').click();
 
   await expect(page.getByText('Request sent')).toBeVisible();
@@ -135,7 +135,7 @@ test('changing the time keeps the note', async ({ page, phone, seed }) => {
 
   await getButton(page, 'Change time').click();
   await getSlotChip(page, '14:00').click();
-  await getButton(page, /^Request /).click();
+  await getButton(page, /^Request: /).click();
 
   await expect(getVisibleText(page, /, 14:00$/)).toBeVisible();
   await expect(page.getByLabel('Note for the clinic')).toHaveValue(
